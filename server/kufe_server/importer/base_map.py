@@ -23,8 +23,7 @@ from kufe_server.importer.geodesy import (
     iterate_tiles,
     unproject_from_tile_space,
 )
-
-MAX_BASE_MAP_ZOOM = 14
+from kufe_server.models.tile import MAX_VECTOR_ZOOM
 
 
 @dataclass(frozen=True)
@@ -73,7 +72,7 @@ class BaseMap:
         return tile
 
     def read_features(
-        self, layer_name: str, bounds: Bounds, z: int = MAX_BASE_MAP_ZOOM
+        self, layer_name: str, bounds: Bounds, z: int = MAX_VECTOR_ZOOM
     ) -> list[MapFeature]:
         """Return the features of a layer that intersect `bounds`.
 
