@@ -1,0 +1,13 @@
+/** A file whose content or size the app does not accept. `reason` selects the user's message. */
+export class RefusedFileError extends Error {
+  /**
+   * @param {'noTrack'|'tooLarge'|'notBackup'|'damagedBackup'|'newerBackup'|'backupTooLarge'} reason
+   * @param {string} message
+   * @param {{cause: Error}} [options]
+   */
+  constructor(reason, message, options) {
+    super(message, options);
+    this.name = 'RefusedFileError';
+    this.reason = reason;
+  }
+}

@@ -1,0 +1,74 @@
+import {createXmlParser, findText, getAttributes, joinText} from './xmlNodes';
+
+// Devices without a clock or an altitude write placeholders outside these ranges.
+const MIN_TIME_MS = Date.UTC(1990, 0, 1);
+const MAX_TIME_MS = Date.UTC(2100, 0, 1);
+const MIN_ALTITUDE_M = -999;
+const MAX_ALTITUDE_M = 9998;
+
+const DATE_TIME =
+  /^\s*(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d{1,3})?)?)\d*\s*(?:Z|UTC|([+-]\d\d):?(\d\d)?)?\s*$/i;
+const LEADING_FIELDS = /^\s*(?:<ele>([^<&]*)<\/ele>\s*)?(?:<time>([^<&]*)<\/time>)?/;
+const FIELD_TAG = /[<:](?:ele|time)[\s>]/;
+const MAX_PLAIN_CONTENT_LENGTH = 2000;
+
+const contentParser = createXmlParser();
+
+/** Returns null unless `text` is a number in the range. Some exporters write a decimal comma. */
+function parseNumber(text, min, max) {
+  if (text === undefined || text.trim() === '') {
+    return null;
+  }
+  const value = Number(text.replace(',', '.'));
+  return value >= min && value <= max ? value : null;
+}
+
+/** Reads a time without an offset as UTC, as GPX prescribes. */
+function parseTimeMs(text) {
+  const match = text === undefined ? null : DATE_TIME.exec(text);
+  if (match === null) {
+    return null;
+  }
+  const offset = match[3] === undefined ? 'Z' : `${match[3]}:${match[4] ?? '00'}`;
+  const timeMs = Date.parse(`${match[1]}T${match[2]}${offset}`);
+  return timeMs >= MIN_TIME_MS && timeMs < MAX_TIME_MS ? timeMs : null;
+}
+
+function findFields(nodes) {
+  return {ele: findText(nodes, 'ele'), time: findText(nodes, 'time')};
+}
+
+/** Nearly every point begins with plain `ele` and `time` elements. The rest go to the parser. */
+function readUnparsedFields(content) {
+  const match = LEADING_FIELDS.exec(content);
+  const isPlain =
+    content.length <= MAX_PLAIN_CONTENT_LENGTH && !FIELD_TAG.test(content.slice(match[0].length));
+  if (isPlain) {
+    return {ele: match[1], time: match[2]};
+  }
+  return findFields(contentParser.parse(`<point>${content}</point>`)[0].point);
+}
+
+/**
+ * Reads a `trkpt` or `rtept` element, whose content is either parsed or one unparsed text node.
+ *
+ * @returns {{lat: number, lon: number, altM: number|null, timeMs: number|null}|null}
+ *   Null if the element has no valid position.
+ */
+export function readGpxPoint(element, tagName) {
+  const attributes = getAttributes(element);
+  const lat = parseNumber(attributes.lat, -90, 90);
+  const lon = parseNumber(attributes.lon, -180, 180);
+  if (lat === null || lon === null) {
+    return null;
+  }
+  const children = element[tagName];
+  const content = children.length === 1 ? joinText(children) : '';
+  const {ele, time} = content === '' ? findFields(children) : readUnparsedFields(content);
+  return {
+    lat,
+    lon,
+    altM: parseNumber(ele, MIN_ALTITUDE_M, MAX_ALTITUDE_M),
+    timeMs: parseTimeMs(time),
+  };
+}
