@@ -1,0 +1,109 @@
+import {computeDistanceM} from '../geo/distance';
+import {MIN_MOVING_SPEED_MPS, SPEED_INTERVAL_MS} from './trackStats';
+
+/**
+ * @typedef {object} TrackInterval A few seconds of one segment.
+ * @property {number} startIndex
+ * @property {number} endIndex Inclusive.
+ * @property {number} durationS
+ * @property {number} speedMps Net displacement over time.
+ * @property {boolean} isMoving
+ * @property {number} climbM Negative downhill, and 0 if an altitude is missing.
+ * @property {number|null} endAltM
+ */
+
+function createInterval(points, startIndex, endIndex) {
+  const start = points[startIndex];
+  const end = points[endIndex];
+  const durationS = (end.timeMs - start.timeMs) / 1000;
+  const speedMps = computeDistanceM(start, end) / durationS;
+  return {
+    startIndex,
+    endIndex,
+    durationS,
+    speedMps,
+    isMoving: speedMps >= MIN_MOVING_SPEED_MPS,
+    climbM: start.altM === null || end.altM === null ? 0 : end.altM - start.altM,
+    endAltM: end.altM,
+  };
+}
+
+/** Splits the timed points into the intervals that the moving time is measured on. */
+export function splitIntoIntervals(points) {
+  const intervals = [];
+  let startIndex = null;
+  let endIndex = null;
+
+  function restartInterval(index) {
+    if (startIndex !== null && points[endIndex].timeMs > points[startIndex].timeMs) {
+      intervals.push(createInterval(points, startIndex, endIndex));
+    }
+    startIndex = index;
+    endIndex = index;
+  }
+
+  points.forEach((point, index) => {
+    if (point.timeMs === null) {
+      return;
+    }
+    const previous = endIndex === null ? null : points[endIndex];
+    if (previous?.segmentIndex !== point.segmentIndex || point.timeMs < previous.timeMs) {
+      restartInterval(index);
+      return;
+    }
+    endIndex = index;
+    if (point.timeMs - points[startIndex].timeMs >= SPEED_INTERVAL_MS) {
+      restartInterval(index);
+    }
+  });
+  restartInterval(null);
+  return intervals;
+}
+
+/** Returns the sum of one numeric field over `items`. */
+export function sumField(items, fieldName) {
+  return items.reduce((total, item) => total + item[fieldName], 0);
+}
+
+/**
+ * Splits intervals at each summit and valley, that is, wherever the altitude reverses by at least
+ * `minReversalM`. Returns the groups of intervals between them.
+ */
+export function splitAtReversals(intervals, minReversalM) {
+  const legs = [];
+  let legStart = 0;
+  let lowest = null;
+  let highest = null;
+  let direction = 0;
+
+  function endLeg(extremeIndex, newDirection, index) {
+    legs.push(intervals.slice(legStart, extremeIndex + 1));
+    legStart = extremeIndex + 1;
+    direction = newDirection;
+    lowest = index;
+    highest = index;
+  }
+
+  intervals.forEach(({endAltM}, index) => {
+    if (endAltM === null) {
+      return;
+    }
+    if (lowest === null || endAltM < intervals[lowest].endAltM) {
+      lowest = index;
+    }
+    if (highest === null || endAltM > intervals[highest].endAltM) {
+      highest = index;
+    }
+    const isClimbing = endAltM - intervals[lowest].endAltM >= minReversalM;
+    const isDropping = intervals[highest].endAltM - endAltM >= minReversalM;
+    if (direction === 0 && (isClimbing || isDropping)) {
+      // The first leg starts with the track, so its first interval is not cut off.
+      direction = isClimbing ? 1 : -1;
+    } else if (direction === -1 && isClimbing) {
+      endLeg(lowest, 1, index);
+    } else if (direction === 1 && isDropping) {
+      endLeg(highest, -1, index);
+    }
+  });
+  return [...legs, intervals.slice(legStart)];
+}
