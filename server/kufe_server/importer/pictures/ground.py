@@ -16,7 +16,7 @@ from kufe_server.importer.pictures.surface import Surface
 
 # Each material's color in shadow and in full sun.
 SNOW_COLORS = ((122, 150, 208), (255, 253, 250))
-ROCK_COLORS = ((56, 72, 116), (142, 142, 158))
+ROCK_COLORS = ((56, 72, 116), (134, 138, 158))
 CANOPY_COLORS = ((44, 70, 120), (104, 136, 170))
 WATER_COLORS = ((70, 118, 190), (112, 168, 228))
 ROAD_COLORS = ((100, 122, 172), (188, 196, 214))
@@ -40,13 +40,16 @@ def paint_ground(scene: Scene, surface: Surface) -> Image.Image:
     # Where trees are too small to draw, the ground takes the canopy's color.
     tree_height_px = get_tree_height_m(camera) * camera.focal_length_px / depth
     canopy = 0.2 + 0.55 * smooth_step(tree_height_px, MIN_TREE_HEIGHT_PX * 2.2, MIN_TREE_HEIGHT_PX)
-    rock = smooth_step(slope + 0.15 * grain, 0.92, 1.04) * smooth_step(altitudes, 1300, 1900)
+    # The slope is capped, so that even walls keep snow on their ledges.
+    ledges = sample_noise((x + y) / 1.9, (altitudes + 0.3 * x) / 0.7)
+    exposure = np.minimum(slope, 1.12) + 0.11 * (grain + ledges)
+    rock = smooth_step(exposure - 0.5 * smooth_step(altitudes, 1800, 1100), 0.95, 1.04)
 
     colors = blend_colors(*SNOW_COLORS, light * (1 - 0.1 * forest))
-    _apply_material(colors, ROCK_COLORS, light + 0.1 * grain, 0.9 * rock * (1 - forest))
+    _apply_material(colors, ROCK_COLORS, 0.9 * light - 0.15 * ledges, 0.9 * rock * (1 - forest))
     _apply_material(colors, CANOPY_COLORS, light, forest * (canopy + 0.05 * grain))
-    _apply_material(colors, WATER_COLORS, light, water)
-    _apply_material(colors, ROAD_COLORS, light, roads)
+    _apply_material(colors, WATER_COLORS, light, smooth_step(water, 0.2, 0.6))
+    _apply_material(colors, ROAD_COLORS, light, smooth_step(roads, 0.35, 0.65))
     colors = blend_colors(colors, HAZE_COLOR, compute_haze(camera, depth))
 
     sky_row_count = int(np.count_nonzero(surface.sky_coverage.any(axis=1)))

@@ -12,7 +12,7 @@ from kufe_server.importer.pictures.panorama import RunPictures, render_pictures
 from kufe_server.importer.pictures.scene_loader import SceneLoader
 
 # Each worker holds its own copy of the elevation model, so memory limits their number.
-MAX_WORKER_COUNT = 3
+MAX_WORKER_COUNT = 2
 
 _get_scene_loader = cache(SceneLoader)
 

@@ -68,10 +68,10 @@ def project_surface(scene: Scene, camera: Camera) -> Surface:
     incidence = 0.46 - 0.84 * sun_side * right_slope + 0.26 * forward_slope
     incidence /= np.sqrt(1 + slope * slope)
     sunlight = _compute_sunlight(altitudes[:, ::-sun_side], -sun_side * lateral_m[:, ::-sun_side])
-    direct_light = np.tanh(2.1 * np.maximum(incidence + 0.02, 0) ** 1.15) * (
+    direct_light = np.tanh(2.3 * np.maximum(incidence + 0.02, 0) ** 1.15) * (
         0.25 + 0.75 * sunlight[:, ::-sun_side]
     )
-    ambient_light = 0.1 + 0.16 * incidence
+    ambient_light = 0.12 + 0.16 * incidence
     light = np.clip(ambient_light + 0.8 * direct_light, 0, 1)
 
     pixel_depth, sky_coverage = _compute_depth_buffer(camera, altitudes, depth)
@@ -84,9 +84,9 @@ def _sample_relief(
     x, y = camera.get_ground_positions(lateral_m, depth)
     altitudes = scene.sample_smooth_altitudes(x, y)
     slope = np.hypot(*_compute_slopes(altitudes, lateral_m, depth))
-    ruggedness = smooth_step(slope, 0.35, 1.0) * smooth_step(altitudes, 1600, 2200)
+    ruggedness = smooth_step(slope, 0.35, 1.0) * smooth_step(altitudes, 1500, 2100)
     noise = sample_noise(x / 11, y / 11)
-    altitudes += (0.8 - np.abs(noise)) * ruggedness * CRAG_HEIGHT_M + noise * 0.5
+    altitudes += (0.8 - np.abs(noise)) * ruggedness * CRAG_HEIGHT_M + noise * 0.9
 
     # Terrain at the near plane is cut down to the picture's lower edge, so that no gap opens.
     lower_edge = camera.get_altitudes(np.array(camera.height + 2, dtype=np.float32), depth)
