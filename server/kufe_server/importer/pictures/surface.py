@@ -20,6 +20,7 @@ PIXELS_PER_COLUMN_SAMPLE = 2
 SUN_ELEVATION_RAD = 0.47
 # Relief below the elevation model's resolution, added to steep slopes above the tree line.
 CRAG_HEIGHT_M = 9.0
+CUTAWAY_SLOPE = 0.85
 
 
 @dataclass(frozen=True)
@@ -89,8 +90,8 @@ def _sample_relief(
     altitudes += (0.8 - np.abs(noise)) * ruggedness * CRAG_HEIGHT_M + noise * 0.9
 
     # Terrain at the near plane is cut down to the picture's lower edge, so that no gap opens.
-    lower_edge = camera.get_altitudes(np.array(camera.height + 2, dtype=np.float32), depth)
-    return np.minimum(altitudes, lower_edge + (depth - camera.near_distance_m) * 1.2)
+    lower_edge = camera.get_altitudes(np.array(camera.height + 2, dtype=np.float32), depth[0])
+    return np.minimum(altitudes, lower_edge + (depth - depth[0]) * CUTAWAY_SLOPE)
 
 
 def _compute_slopes(

@@ -1,0 +1,1 @@
+"""Scripts that draw the app's bundled pictures and icons."""
