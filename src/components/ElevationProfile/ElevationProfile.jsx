@@ -1,0 +1,113 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import Svg, {Circle, Line} from 'react-native-svg';
+import {interpolateAltitudeM} from '../../domain/geo/profile';
+import {useFormatters} from '../../hooks/useFormatters';
+import {createStyleHook, useTheme} from '../../theme';
+import {AppText} from '../AppText';
+import {ProfileAxes} from './ProfileAxes';
+import {ProfileCurve} from './ProfileCurve';
+import {computeProfileLayout} from './profileLayout';
+
+/**
+ * A chart of altitude against distance. With axes, a finger can scrub it.
+ *
+ * @param {object} props
+ * @param {import('../../domain/geo/profile').ProfilePoint[]} props.points At least one; memoized.
+ * @param {string} props.color
+ * @param {{fromM: number, toM: number, color: string}[]} [props.sections] Replace `color`.
+ * @param {number|null} [props.markerDistanceM] Draws the position marker there.
+ */
+export function ElevationProfile({
+  points,
+  color,
+  sections,
+  height = 150,
+  hasAxes = true,
+  markerDistanceM = null,
+}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {formatDistance, formatMeters} = useFormatters();
+  const [width, setWidth] = useState(useWindowDimensions().width);
+  const [scrubbedDistanceM, setScrubbedDistanceM] = useState(null);
+  const layout = useMemo(
+    () => computeProfileLayout({points, width, height, hasAxes}),
+    [points, width, height, hasAxes],
+  );
+
+  const distanceM = scrubbedDistanceM ?? markerDistanceM;
+  const altM = distanceM === null ? null : interpolateAltitudeM(layout.drawnPoints, distanceM);
+  const isScrubbed = scrubbedDistanceM !== null;
+  const description = t('common.profile.description', {
+    distance: formatDistance(layout.lengthM),
+    min: formatMeters(layout.minAltM),
+    max: formatMeters(layout.maxAltM),
+  });
+
+  const handleLayout = ({nativeEvent}) => setWidth(nativeEvent.layout.width || width);
+  const handleScrub = ({nativeEvent}) =>
+    setScrubbedDistanceM(layout.getDistanceM(nativeEvent.locationX));
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      style={{height}}
+      onLayout={handleLayout}
+      onStartShouldSetResponder={() => hasAxes}
+      onResponderGrant={handleScrub}
+      onResponderMove={handleScrub}
+    >
+      <View style={styles.drawing}>
+        <Svg width={width} height={height}>
+          {hasAxes ? <ProfileAxes layout={layout} /> : null}
+          <ProfileCurve layout={layout} color={color} sections={sections} />
+          {isScrubbed ? (
+            <Line
+              x1={layout.getX(distanceM)}
+              x2={layout.getX(distanceM)}
+              y1={layout.getY(altM)}
+              y2={layout.plot.bottom}
+              stroke={colors.accentText}
+              strokeDasharray="3 3"
+            />
+          ) : null}
+          {distanceM === null ? null : (
+            <Circle
+              cx={layout.getX(distanceM)}
+              cy={layout.getY(altM)}
+              r={6}
+              fill={colors.accent}
+              stroke={colors.white}
+              strokeWidth={2.5}
+            />
+          )}
+        </Svg>
+        {isScrubbed ? (
+          <AppText variant="captionStrong" color="page" style={styles.readout}>
+            {`${formatDistance(distanceM)} · ${formatMeters(altM)}`}
+          </AppText>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({colors, spacing}) => ({
+  // Touches land on the outer view, so `locationX` is relative to the chart.
+  drawing: {position: 'absolute', left: 0, right: 0, overflow: 'hidden', pointerEvents: 'none'},
+  readout: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: spacing.md,
+    backgroundColor: colors.text,
+    overflow: 'hidden',
+  },
+}));

@@ -1,0 +1,3 @@
+export function CompassScreen() {
+  return null;
+}

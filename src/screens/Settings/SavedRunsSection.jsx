@@ -1,0 +1,3 @@
+export function SavedRunsSection() {
+  return null;
+}

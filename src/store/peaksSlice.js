@@ -1,0 +1,3 @@
+export const peaksReducer = (state = {}) => state;
+
+export const refreshPeaks = () => async () => {};

@@ -1,0 +1,3 @@
+export const recordingReducer = (state = {}) => state;
+
+export const initializeRecording = () => async () => {};

@@ -1,0 +1,3 @@
+export const tracksReducer = (state = {}) => state;
+
+export const initializeTracks = () => async () => {};

@@ -1,0 +1,1 @@
+export {createStyleHook, InverseTheme, ThemeProvider, useTheme} from './ThemeProvider';
