@@ -30,6 +30,7 @@ export function createOrientationWatch(sensors, locationWatch) {
     const candidateSample = smoothOrientationSample(smoothedSample, sample);
     const orientation = computeOrientation(candidateSample, model);
     if (orientation !== null) {
+      isUnavailable = false;
       smoothedSample = candidateSample;
       subscribers.forEach(subscriber => subscriber.onOrientation(orientation));
     }

@@ -1,0 +1,123 @@
+import {computeTurnDeg, normalizeAngleDeg, toDegrees} from '../geo/angles';
+
+// A mountain is taken to hide at least what lies behind a cone with this gradient (31°).
+const FLANK_GRADIENT = 0.6;
+
+const MIN_SUMMIT_SPACING_PX = 34;
+const MIN_LEADER_LENGTH_PX = 26;
+const LEADER_INSET_PX = 18;
+const LABEL_GAP_PX = 6;
+const TIER_COUNT = 3;
+
+/**
+ * @typedef {object} PeakLabel A label at a fixed position on the sky. It does not depend on the
+ *   phone's pose, so labels keep their arrangement while the phone moves.
+ * @property {import('./peakSightings').Sighting} sighting
+ * @property {number} leftDeg The bearing of the left edge.
+ * @property {number} bottomDeg The elevation angle of the bottom edge.
+ * @property {number} widthPx
+ * @property {number} heightPx
+ */
+
+function isDominated(sighting, higherSighting, minSpacingDeg) {
+  const offsetDeg = Math.abs(computeTurnDeg(higherSighting.bearingDeg, sighting.bearingDeg));
+  const flankElevationDeg = higherSighting.elevationDeg - FLANK_GRADIENT * offsetDeg;
+  const isHidden =
+    higherSighting.distanceM < sighting.distanceM && flankElevationDeg > sighting.elevationDeg;
+  return offsetDeg < minSpacingDeg || isHidden;
+}
+
+function selectSkyline(sightings, minSpacingDeg) {
+  const skyline = [];
+  for (const sighting of sightings) {
+    if (!skyline.some(higherSighting => isDominated(sighting, higherSighting, minSpacingDeg))) {
+      skyline.push(sighting);
+    }
+  }
+  return skyline;
+}
+
+// A box is `{left, bottom, width, height}` in degrees of bearing and elevation.
+function doBoxesCollide(first, second, gapDeg) {
+  const secondLeft = first.left + computeTurnDeg(first.left, second.left);
+  return (
+    secondLeft < first.left + first.width + gapDeg &&
+    first.left < secondLeft + second.width + gapDeg &&
+    second.bottom < first.bottom + first.height + gapDeg &&
+    first.bottom < second.bottom + second.height + gapDeg
+  );
+}
+
+function countCoveredSummits(skyline, leftDeg, widthDeg) {
+  return skyline.filter(({bearingDeg}) => normalizeAngleDeg(bearingDeg - leftDeg) < widthDeg)
+    .length;
+}
+
+// Lists the placements of a label, lowest tier first. On each tier the label is centered over its
+// summit, unless shifting it to one side leaves more neighbors room for their leader lines.
+function listPlacements({bearingDeg, elevationDeg}, {widthPx, heightPx}, skyline, degPerPx) {
+  const widthDeg = widthPx * degPerPx;
+  const sides = [widthPx / 2, LEADER_INSET_PX, widthPx - LEADER_INSET_PX]
+    .map(offsetPx => bearingDeg - offsetPx * degPerPx)
+    .map(leftDeg => ({leftDeg, summitCount: countCoveredSummits(skyline, leftDeg, widthDeg)}))
+    .sort((first, second) => first.summitCount - second.summitCount);
+
+  const placements = [];
+  for (let tier = 0; tier < TIER_COUNT; tier += 1) {
+    const leaderDeg = (MIN_LEADER_LENGTH_PX + tier * (heightPx + 2 * LABEL_GAP_PX)) * degPerPx;
+    for (const {leftDeg} of sides) {
+      placements.push({
+        leader: {left: bearingDeg, bottom: elevationDeg, width: 0, height: leaderDeg},
+        box: {
+          left: leftDeg,
+          bottom: elevationDeg + leaderDeg,
+          width: widthDeg,
+          height: heightPx * degPerPx,
+        },
+      });
+    }
+  }
+  return placements;
+}
+
+function doPlacementsCollide(first, second, gapDeg) {
+  return (
+    doBoxesCollide(first.box, second.box, gapDeg) ||
+    doBoxesCollide(first.box, second.leader, gapDeg) ||
+    doBoxesCollide(first.leader, second.box, gapDeg)
+  );
+}
+
+/**
+ * Places labels around the whole horizon so that none touches another label or its leader line.
+ * Where space runs out, the peaks that stand highest in the view keep theirs.
+ *
+ * @param {import('./peakSightings').Sighting[]} sightings Highest elevation angle first.
+ * @param {number} focalLengthPx
+ * @param {(peak: object) => {widthPx: number, heightPx: number}} measureLabel
+ *   Every label must have the same height.
+ * @returns {PeakLabel[]} In the order of `sightings`.
+ */
+export function layOutPeakLabels(sightings, focalLengthPx, measureLabel) {
+  const degPerPx = toDegrees(1 / focalLengthPx);
+  const gapDeg = LABEL_GAP_PX * degPerPx;
+  const skyline = selectSkyline(sightings, MIN_SUMMIT_SPACING_PX * degPerPx);
+  const placements = [];
+  const labels = [];
+  for (const sighting of skyline) {
+    const size = measureLabel(sighting.peak);
+    const placement = listPlacements(sighting, size, skyline, degPerPx).find(
+      candidate => !placements.some(other => doPlacementsCollide(candidate, other, gapDeg)),
+    );
+    if (placement) {
+      placements.push(placement);
+      labels.push({
+        sighting,
+        leftDeg: placement.box.left,
+        bottomDeg: placement.box.bottom,
+        ...size,
+      });
+    }
+  }
+  return labels;
+}
