@@ -1,0 +1,47 @@
+import {getAssetByID} from 'react-native-web/dist/modules/AssetRegistry';
+
+import {MAP_ICONS} from '../../src/map/mapIcons';
+
+const PROTOCOL = 'kufe';
+const PROTOCOL_PREFIX = `${PROTOCOL}://`;
+
+/** Marks the failure of a request, which a map without reception expects. */
+export const REQUEST_ERROR_PREFIX = 'Map request failed';
+
+async function loadIcon([name, assetId]) {
+  const {httpServerLocation, name: fileName, type, scales} = getAssetByID(assetId);
+  const image = new Image();
+  image.src = `${httpServerLocation}/${fileName}@${scales[0]}x.${type}`;
+  await image.decode();
+  return {name, image, pixelRatio: scales[0]};
+}
+
+/**
+ * Loads maplibre-gl and the icons, which a phone has in its bundle, and routes the map's requests
+ * through the offline packs and the simulated network.
+ */
+export async function createMapResources({offlineMaps, fetch}) {
+  const [maplibre, icons] = await Promise.all([
+    window.maplibreReady,
+    Promise.all(Object.entries(MAP_ICONS).map(loadIcon)),
+  ]);
+
+  async function fetchBytes(url, signal) {
+    const response = await fetch(url, {signal}).catch(error => {
+      throw signal.aborted ? error : new Error(`${REQUEST_ERROR_PREFIX}: ${error.message}`);
+    });
+    if (!response.ok) {
+      throw new Error(`${REQUEST_ERROR_PREFIX} with status ${response.status}`);
+    }
+    return response.arrayBuffer();
+  }
+
+  maplibre.addProtocol(PROTOCOL, async (request, {signal}) => {
+    const url = new URL(request.url.slice(PROTOCOL_PREFIX.length)).href;
+    // maplibre-gl transfers the buffer to its worker, so it gets a copy.
+    const storedBuffer = offlineMaps.readResource(url)?.slice().buffer;
+    return {data: storedBuffer ?? (await fetchBytes(url, signal))};
+  });
+
+  return {maplibre, icons, transformRequest: url => ({url: `${PROTOCOL_PREFIX}${url}`})};
+}
