@@ -32,9 +32,8 @@ def create_application(settings: Settings) -> FastAPI:
         version=version("kufe-server"),
         lifespan=manage_resources,
         generate_unique_id_function=lambda route: route.name,
-        # Both documentation pages load their scripts from a third party.
-        docs_url=None,
-        redoc_url=None,
+        # The documentation page would load its scripts from a third party.
+        docs=None,
     )
     for module in (tiles, catalog, images, style, health):
         application.include_router(module.router)

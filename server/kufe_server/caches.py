@@ -10,8 +10,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kufe_server.database import Database
 from kufe_server.models.region import RegionRecord
+from kufe_server.models.tile import TileKey
 from kufe_server.repositories.catalog import get_region
-from kufe_server.repositories.tiles import TileKey, VersionedTile, get_tile
+from kufe_server.repositories.tiles import VersionedTile, get_tile
 from kufe_server.schemas.base import ApiModel
 
 TILE_ENTRY_OVERHEAD_BYTES = 500

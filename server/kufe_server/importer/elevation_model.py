@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, replace
 from pathlib import Path
+from typing import Literal
 
 import numpy as np
 import rasterio
@@ -27,11 +28,18 @@ class ElevationModel:
 
     def sample_elevation(self, lon: ArrayLike, lat: ArrayLike) -> FloatArray:
         """Interpolate bilinearly. `lon` and `lat` broadcast; outside `bounds` the edge repeats."""
-        cells = self._locate_cells(lon, lat)
-        heights_m = ndimage.map_coordinates(
-            self.heights_m, cells.reshape(2, -1), output=np.float64, order=1, mode="nearest"
-        )
-        return heights_m.reshape(cells.shape[1:])
+        return self._evaluate_spline(lon, lat, order=1)
+
+    def sample_smooth_elevation(self, lon: ArrayLike, lat: ArrayLike) -> FloatArray:
+        """Evaluate the cubic B-spline over the cells, which has no creases at the cell edges."""
+        return self._evaluate_spline(lon, lat, order=3)
+
+    def measure_distance_outside(self, lon: FloatArray, lat: FloatArray) -> FloatArray:
+        """Return the distance to `bounds` in metres, which is 0 inside."""
+        west, south, east, north = self.bounds
+        lon_excess = (lon - np.clip(lon, west, east)) * np.cos(np.radians(lat))
+        lat_excess = lat - np.clip(lat, south, north)
+        return np.asarray(np.hypot(lon_excess, lat_excess) * METRES_PER_DEGREE)
 
     def has_data(self, lon: ArrayLike, lat: ArrayLike) -> bool:
         """Return whether every position lies inside `bounds` and outside the voids."""
@@ -50,6 +58,13 @@ class ElevationModel:
         sigma_cells = (sigma_m / cell_height_m, sigma_m / cell_width_m)
         heights_m = ndimage.gaussian_filter(self.heights_m, sigma_cells, mode="nearest")
         return replace(self, heights_m=heights_m)
+
+    def _evaluate_spline(self, lon: ArrayLike, lat: ArrayLike, order: Literal[1, 3]) -> FloatArray:
+        cells = self._locate_cells(lon, lat)
+        heights_m = ndimage.map_coordinates(
+            self.heights_m, cells.reshape(2, -1), np.float64, order, "nearest", prefilter=False
+        )
+        return heights_m.reshape(cells.shape[1:])
 
     def _locate_cells(self, lon: ArrayLike, lat: ArrayLike) -> FloatArray:
         """Return the stacked fractional (row, column) indices; integers are cell centres."""

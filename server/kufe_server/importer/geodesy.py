@@ -51,6 +51,12 @@ def measure_cumulative_distances(points: FloatArray) -> FloatArray:
     return np.concatenate([[0.0], np.cumsum(2 * EARTH_RADIUS_M * np.arcsin(np.sqrt(haversine)))])
 
 
+def measure_distance(first_point: ArrayLike, second_point: ArrayLike) -> float:
+    """Return the haversine distance in metres between two points that start with (lon, lat)."""
+    points = np.array([np.asarray(first_point)[:2], np.asarray(second_point)[:2]])
+    return float(measure_cumulative_distances(points)[-1])
+
+
 def compute_bounds(points: FloatArray, margin_m: float = 0) -> Bounds:
     """Return the bounding box of (lon, lat) rows, widened by `margin_m` on every side."""
     margin_deg = margin_m / _get_metres_per_degree(points[0, 1])

@@ -1,4 +1,4 @@
-from typing import Literal
+from typing import Literal, NamedTuple
 
 from sqlalchemy import String
 from sqlmodel import Field, SQLModel
@@ -7,6 +7,13 @@ TileKind = Literal["vector", "terrain"]
 
 MAX_VECTOR_ZOOM = 14
 MAX_TERRAIN_ZOOM = 12
+
+
+class TileKey(NamedTuple):
+    kind: TileKind
+    z: int
+    x: int
+    y: int
 
 
 class TileRecord(SQLModel, table=True):

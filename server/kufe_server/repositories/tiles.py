@@ -5,7 +5,7 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kufe_server.models.region import RegionRecord
-from kufe_server.models.tile import TileKind, TileRecord
+from kufe_server.models.tile import TileKey, TileRecord
 from kufe_server.repositories.catalog import NoRegionError
 
 # One statement reads both, so a tile is never labelled with another import's version.
@@ -20,13 +20,6 @@ _TILE_QUERY = select(
     )
     .scalar_subquery(),
 )
-
-
-class TileKey(NamedTuple):
-    kind: TileKind
-    z: int
-    x: int
-    y: int
 
 
 class VersionedTile(NamedTuple):

@@ -2,8 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, HTTPException, Path, Query, Request, Response, status
 
-from kufe_server.models.tile import MAX_TERRAIN_ZOOM, MAX_VECTOR_ZOOM, TileKind
-from kufe_server.repositories.tiles import TileKey
+from kufe_server.models.tile import MAX_TERRAIN_ZOOM, MAX_VECTOR_ZOOM, TileKey, TileKind
 from kufe_server.resources import Resources, ResourcesDependency
 from kufe_server.routes.responses import (
     CACHE_AND_REVALIDATE,

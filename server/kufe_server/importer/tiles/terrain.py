@@ -1,0 +1,31 @@
+"""Elevation tiles in the Terrarium encoding, from which the map draws its hillshade."""
+
+from io import BytesIO
+
+import numpy as np
+from PIL import Image
+
+from kufe_server.importer.elevation_model import ElevationModel
+from kufe_server.importer.geodesy import TileAddress, unproject_from_tile_space
+
+TILE_SIZE_PX = 256
+TERRARIUM_OFFSET_M = 32768
+TERRARIUM_STEPS_PER_METRE = 256
+# Finer steps are noise that PNG cannot compress; coarser ones show as terraces in the hillshade.
+HEIGHT_STEP_M = 0.5
+FADE_DISTANCE_M = 8_000
+
+
+def encode_terrain_tile(elevation_model: ElevationModel, address: TileAddress) -> bytes:
+    steps = (np.arange(TILE_SIZE_PX) + 0.5) / TILE_SIZE_PX
+    lon, lat = unproject_from_tile_space(address.x + steps, address.y + steps[:, None], address.z)
+    # Outside the model the terrain fades to sea level, since a cliff would be shaded as a frame.
+    fade = np.minimum(elevation_model.measure_distance_outside(lon, lat) / FADE_DISTANCE_M, 1)
+    heights_m = elevation_model.sample_smooth_elevation(lon, lat) * (1 - fade) ** 2
+
+    rounded_heights_m = np.round(heights_m / HEIGHT_STEP_M) * HEIGHT_STEP_M
+    values = ((rounded_heights_m + TERRARIUM_OFFSET_M) * TERRARIUM_STEPS_PER_METRE).astype(int)
+    channels = np.dstack([values >> 16, values >> 8 & 0xFF, values & 0xFF]).astype(np.uint8)
+    output = BytesIO()
+    Image.fromarray(channels).save(output, "PNG")
+    return output.getvalue()
