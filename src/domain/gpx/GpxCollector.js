@@ -34,8 +34,8 @@ class LineCollector {
       this.isSegmentEmpty = false;
       this.segmentIndex += 1;
     }
-    point.segmentIndex = this.segmentIndex;
-    this.points.push(point);
+    const {lat, lon, altM, timeMs} = point;
+    this.points.push({lat, lon, altM, accuracyM: null, timeMs, segmentIndex: this.segmentIndex});
   }
 }
 

@@ -5,7 +5,6 @@ import {createXmlParser, getAttributes, getTagName} from './xmlNodes';
 
 const END_MARKER_TAG = 'kufe-slice-end';
 const CONTINUATION_ATTRIBUTE = 'kufe-continued';
-const TAG_PREFIX = /(<\/?)[\w.-]+:/g;
 
 // Leaving the content of points unparsed nearly halves the time; `readGpxPoint` reads it.
 const pointLevelParser = createXmlParser({stopNodes: ['gpx.trk.trkseg.trkpt', 'gpx.rte.rtept']});
@@ -20,7 +19,7 @@ function findOpenTags(nodes) {
 
 /** Tolerates what exporters get wrong without ambiguity: bare ampersands and leading whitespace. */
 function assertWellFormed(xml) {
-  const result = XMLValidator.validate(xml.replace(/&/g, '').replace(TAG_PREFIX, '$1').trim());
+  const result = XMLValidator.validate(xml.replace(/&/g, '').trim());
   if (result !== true) {
     throw new Error(result.err.msg);
   }

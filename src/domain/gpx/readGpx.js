@@ -5,6 +5,14 @@ import {GpxCollector} from './GpxCollector';
 import {parseGpxSlice} from './parseGpxSlice';
 
 const DECODING_PROGRESS_SHARE = 0.15;
+const PREFIXED_ROOT = /<(\w+):gpx[\s>]/;
+const MAX_PROLOG_LENGTH = 4096;
+
+/** Removes the root's namespace prefix from all tags. Extensions keep their own prefixes. */
+function removeGpxPrefix(text) {
+  const prefix = PREFIXED_ROOT.exec(text.slice(0, MAX_PROLOG_LENGTH))?.[1];
+  return prefix ? text.replace(new RegExp(`<(/?)${prefix}:`, 'g'), '<$1') : text;
+}
 
 function collectSlice(collector, text, previousSlice) {
   try {
@@ -34,9 +42,10 @@ function collectSlice(collector, text, previousSlice) {
  *   if the file offers none. `skippedPointCount` counts the points without a valid position.
  */
 export async function readGpx({name: fileName, sizeBytes, readBytes}, onProgress = () => {}) {
-  const text = await decodeXml(sizeBytes, readBytes, fraction =>
+  const decodedText = await decodeXml(sizeBytes, readBytes, fraction =>
     onProgress(fraction * DECODING_PROGRESS_SHARE),
   );
+  const text = removeGpxPrefix(decodedText);
 
   const collector = new GpxCollector();
   let slice = {endIndex: 0, openTags: []};

@@ -9,7 +9,7 @@ const MAX_ALTITUDE_M = 9998;
 const DATE_TIME =
   /^\s*(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d{1,3})?)?)\d*\s*(?:Z|UTC|([+-]\d\d):?(\d\d)?)?\s*$/i;
 const LEADING_FIELDS = /^\s*(?:<ele>([^<&]*)<\/ele>\s*)?(?:<time>([^<&]*)<\/time>)?/;
-const FIELD_TAG = /[<:](?:ele|time)[\s>]/;
+const FIELD_TAG = /<(?:ele|time)[\s>]/;
 const MAX_PLAIN_CONTENT_LENGTH = 2000;
 
 const contentParser = createXmlParser();

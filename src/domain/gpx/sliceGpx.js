@@ -1,6 +1,6 @@
 export const SLICE_LENGTH = 16 * 1024;
 
-const POINT_OR_SECTION_START = /<(?:[\w.-]+:)?(?:trkpt|rtept|wpt)\s|<!--|<!\[CDATA\[|<!ENTITY/g;
+const POINT_OR_SECTION_START = /<(?:trkpt|rtept|wpt)\s|<!--|<!\[CDATA\[|<!ENTITY/g;
 const SECTION_ENDS = {'<!--': '-->', '<![CDATA[': ']]>'};
 
 /**

@@ -11,9 +11,9 @@ export function createXmlParser(options) {
     preserveOrder: true,
     ignoreAttributes: false,
     attributeNamePrefix: '',
-    removeNSPrefix: true,
     parseTagValue: false,
     trimValues: false,
+    processEntities: {allowedTags: ['name']},
     // Without this option, numeric character references stay undecoded.
     htmlEntities: true,
     jPath: false,
