@@ -10,13 +10,14 @@ from dev.sample_region import grid
 from dev.sample_region.features import Feature, create_name_properties
 from dev.sample_region.layout import HALF_SIZE_M, LEFT, RIGHT, VALLEYS, RunPlan
 from dev.sample_region.settlements import connect_point, create_building, create_footprint
-from dev.sample_region.switchbacks import trace_run
+from dev.sample_region.switchbacks import find_slope_foot, trace_switchbacks
 from kufe_server.importer.geodesy import FloatArray
 
 PATH_GRID_SIZE = 400
 COMFORTABLE_PATH_SLOPE = 0.22
 MAX_PATH_PEAK_RANK = 3
 FOREST_ROAD_SPACING_M = 1900
+FOREST_ROAD_GRADIENT = 0.11
 
 
 def create_run_facilities(
@@ -64,15 +65,17 @@ def create_forest_roads(
             for side in (LEFT, RIGHT):
                 station = station_m + generator.uniform(-500, 500)
                 length_m = generator.uniform(2000, 5000)
-                plan = RunPlan("", "", valley, station, side, length_m, 0.11, "")
-                line = trace_run(altitudes, plan, generator)
+                start = find_slope_foot(altitudes, valley, station, side)
+                line = trace_switchbacks(
+                    altitudes, start, length_m, FOREST_ROAD_GRADIENT, generator
+                )
                 if len(line) < 100 or np.abs(line).max() > HALF_SIZE_M:
                     continue
                 track = shapely.LineString([*line, *connect_point(line[-1], roads).coords[::-1]])
                 if not shapely.dwithin(occupied, track, 250).any():
                     occupied.append(track)
                     yield Feature("transportation", 13, track, {"class": "track"})
-                    yield create_building(create_footprint(line[0] + 14, station, 16, 10))
+                    yield create_building(create_footprint(line[0] + 14, 0.5, 16, 10))
 
 
 def create_hiking_paths(

@@ -7,7 +7,7 @@ import shapely
 
 from dev.sample_region.features import Feature
 from dev.sample_region.land_cover import create_land_cover
-from dev.sample_region.layout import RUN_PLANS, SEED, VILLAGES
+from dev.sample_region.layout import RUN_PLANS, SEED, VILLAGES, RunPlan
 from dev.sample_region.mountain_access import (
     create_forest_roads,
     create_hiking_paths,
@@ -15,7 +15,7 @@ from dev.sample_region.mountain_access import (
 )
 from dev.sample_region.peaks import create_peaks
 from dev.sample_region.settlements import create_farms, create_valley_roads, create_village
-from dev.sample_region.switchbacks import trace_run
+from dev.sample_region.switchbacks import find_slope_foot, trace_switchbacks
 from dev.sample_region.terrain import generate_terrain
 from dev.sample_region.water import create_water_features
 from kufe_server.importer.geodesy import FloatArray
@@ -35,7 +35,7 @@ def generate_region() -> Region:
     terrain_generator, run_generator, generator = np.random.default_rng(SEED).spawn(3)
     terrain = generate_terrain(terrain_generator)
     altitudes = terrain.altitudes
-    run_lines = [trace_run(altitudes, plan, run_generator) for plan in RUN_PLANS]
+    run_lines = [_trace_run(altitudes, plan, run_generator) for plan in RUN_PLANS]
 
     peaks = create_peaks(altitudes, generator)
     water = create_water_features(terrain)
@@ -63,6 +63,11 @@ def generate_region() -> Region:
     )
     land_cover = create_land_cover(terrain, clearings, generator)
     return Region(altitudes, run_lines, [*land_cover, *paths, *features, *farms])
+
+
+def _trace_run(altitudes: FloatArray, plan: RunPlan, generator: np.random.Generator) -> FloatArray:
+    trailhead = find_slope_foot(altitudes, plan.valley, plan.station_m, plan.side)
+    return trace_switchbacks(altitudes, trailhead, plan.length_m, plan.gradient, generator)
 
 
 def _merge_geometries(features: list[Feature]) -> shapely.Geometry:

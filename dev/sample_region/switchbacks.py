@@ -3,7 +3,7 @@
 import numpy as np
 
 from dev.sample_region import grid
-from dev.sample_region.layout import RunPlan
+from dev.sample_region.layout import Valley
 from kufe_server.importer.geodesy import FloatArray
 
 STEP_M = 10
@@ -13,14 +13,14 @@ LEG_LENGTH_RANGE_M = (260, 1100)
 TURN_ANGLES_RAD = np.radians(np.arange(0, 111, 2))
 
 
-def trace_run(altitudes: FloatArray, plan: RunPlan, generator: np.random.Generator) -> FloatArray:
-    """Return the run's (x, y) rows from its top to its trailhead at the foot of the slope."""
-    section = plan.valley.locate_points(
-        np.full(200, plan.station_m), plan.side * np.arange(100, 2100, STEP_M)
-    )
+def find_slope_foot(
+    altitudes: FloatArray, valley: Valley, station_m: float, side: int
+) -> FloatArray:
+    """Return the position where the valley floor meets the slope on `side`."""
+    offsets_m = side * np.arange(100, 2100, STEP_M)
+    section = valley.locate_points(np.full(len(offsets_m), station_m), offsets_m)
     slopes = np.diff(grid.sample_grid(altitudes, section)) / STEP_M
-    trailhead = section[np.argmax(slopes > MIN_TRAILHEAD_SLOPE)]
-    return trace_switchbacks(altitudes, trailhead, plan.length_m, plan.gradient, generator)[::-1]
+    return section[np.argmax(slopes > MIN_TRAILHEAD_SLOPE)]
 
 
 def trace_switchbacks(
@@ -30,7 +30,7 @@ def trace_switchbacks(
     gradient: float,
     generator: np.random.Generator,
 ) -> FloatArray:
-    """Return (x, y) rows uphill from `start`. The road ends early if it reaches a summit."""
+    """Return (x, y) rows from the top down to `start`. A summit ends the climb early."""
     leg_scale = min(1, (length_m / 4000) ** 0.6)
     side = generator.choice([-1, 1])
     # A half leg comes first, which centers the switchbacks above `start`.
@@ -51,4 +51,4 @@ def trace_switchbacks(
         if remaining_leg_m < 0:
             side = -side
             remaining_leg_m = generator.uniform(*LEG_LENGTH_RANGE_M) * leg_scale
-    return grid.smooth_line(np.array(points), 1.1)
+    return grid.smooth_line(np.array(points), 1.1)[::-1]

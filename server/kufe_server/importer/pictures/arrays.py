@@ -14,7 +14,7 @@ NOISE_SIZE = 1024
 def smooth_step(values: FloatArray, start: float, end: float) -> FloatArray:
     """Ease from 0 at `start` to 1 at `end`. `start` may be greater than `end`."""
     fraction = np.clip((values - start) / (end - start), 0, 1)
-    return fraction * fraction * (3 - 2 * fraction)
+    return np.asarray(fraction * fraction * (3 - 2 * fraction))
 
 
 def blend_colors(base: ArrayLike, overlay: ArrayLike, opacity: FloatArray) -> FloatArray:

@@ -15,12 +15,13 @@ ZENITH_COLOR = (52, 110, 226)
 HORIZON_COLOR = (184, 210, 249)
 CLOUD_COLOR = (250, 252, 255)
 HAZE_DISTANCE_M = 15_000
+MAX_HAZE_OPACITY = 0.86
 
 
 def compute_haze(camera: Camera, depth: FloatArray) -> FloatArray:
     """Return the haze's opacity. It starts at the subject, which therefore stays clear."""
     distance_m = np.maximum(depth - 0.8 * camera.subject_distance_m, 0)
-    return 0.86 * (1 - np.exp(-distance_m / HAZE_DISTANCE_M))
+    return np.asarray(MAX_HAZE_OPACITY * (1 - np.exp(-distance_m / HAZE_DISTANCE_M)))
 
 
 def paint_sky(camera: Camera, row_count: int) -> FloatArray:

@@ -17,7 +17,7 @@ NEAR_DISTANCE_RATIO = 0.3
 MAX_FOCAL_LENGTH_RATIO = 1.5
 
 VALLEY_OFFSETS_DEG = (0, -15, 15, -30, 30, -50, 50)
-SIDE_OFFSETS_DEG = (-50, 50, -38, 38, -65, 65, -26, 26)
+SIDE_OFFSETS_DEG = (-55, 55, -42, 42, -70, 70, -30, 30)
 DISTANCE_RATIOS = (1.25, 1.7, 2.3)
 RISE_RATIOS = (0.16, 0.24, 0.33, 0.45, 0.6, 0.8, 1.1)
 
@@ -28,9 +28,9 @@ class Layout:
 
     width: int = 1200
     height: int = 900
-    max_line_width: float = 0.62
+    max_line_width: float = 0.58
     line_top: float = 0.3
-    line_bottom: float = 0.86
+    line_bottom: float = 0.85
     skyline_top: float = 0.1
 
 
@@ -75,6 +75,7 @@ def _compute_uphill_azimuth(scene: Scene, line: FloatArray) -> float:
 def _choose_camera(
     scene: Scene, line: FloatArray, layout: Layout, azimuth_rad: float, offsets_deg: tuple[int, ...]
 ) -> Camera:
+    """Return the best candidate. The first of `offsets_deg` is the preferred turn."""
     center = (line.min(axis=0) + line.max(axis=0)) / 2
     extent_m = max(2 * float(np.linalg.norm(line - center, axis=1).max()), MIN_EXTENT_M)
     candidates = []
@@ -95,7 +96,7 @@ def _choose_camera(
         )
         camera = _frame_line(scene, unframed_camera, line, layout)
         turn_deg = abs(abs(offset_deg) - abs(offsets_deg[0]))
-        penalty = 0.004 * turn_deg + 0.5 * abs(rise_ratio - 0.28)
+        penalty = 0.006 * turn_deg + 0.5 * abs(rise_ratio - 0.28)
         candidates.append((_score_camera(scene, camera, line) - penalty, camera))
     return max(candidates, key=lambda candidate: candidate[0])[1]
 
@@ -106,8 +107,8 @@ def _frame_line(scene: Scene, camera: Camera, line: FloatArray, layout: Layout) 
     skyline_row = min(_measure_skyline_row(scene, camera), rows.min() - 0.02)
     bottom_row = layout.line_bottom * layout.height
     focal_length = min(
-        layout.max_line_width * layout.width / max(np.ptp(columns), 1e-6),
-        (bottom_row - layout.line_top * layout.height) / max(np.ptp(rows), 1e-6),
+        layout.max_line_width * layout.width / max(float(np.ptp(columns)), 1e-6),
+        (bottom_row - layout.line_top * layout.height) / max(float(np.ptp(rows)), 1e-6),
         (bottom_row - layout.skyline_top * layout.height) / (rows.max() - skyline_row),
         MAX_FOCAL_LENGTH_RATIO * layout.width,
     )

@@ -83,4 +83,4 @@ class Scene:
 def _reflect_values(values: FloatArray, limit: float) -> FloatArray:
     """Fold `values` into the range from `-limit` to `limit`."""
     phase = (values - limit) / (4 * limit)
-    return np.abs(phase - np.floor(phase) - 0.5) * (4 * limit) - limit
+    return np.asarray(np.abs(phase - np.floor(phase) - 0.5) * (4 * limit) - limit)

@@ -77,7 +77,7 @@ def draw_sprites(surface: Surface, sprites: Sprites) -> Image.Image:
 
 def _encode_depth(depth: FloatArray) -> NDArray[np.uint32]:
     levels = np.clip(depth / VIEW_DISTANCE_M, 0, 1) * MAX_DEPTH_LEVEL
-    return levels.astype(np.uint32) << 16
+    return np.asarray(levels.astype(np.uint32) << 16, dtype=np.uint32)
 
 
 def _create_palette() -> NDArray[np.uint32]:

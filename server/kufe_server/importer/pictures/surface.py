@@ -49,7 +49,8 @@ class Surface:
     def get_terrain_depth(self, columns: FloatArray, rows: FloatArray) -> FloatArray:
         """Return the depth at the nearest pixels. The sky lies at the view distance."""
         row_indices = np.clip(rows, 0, self.camera.height - 1).astype(int)
-        return self.depth[row_indices, np.clip(columns, 0, self.camera.width - 1).astype(int)]
+        column_indices = np.clip(columns, 0, self.camera.width - 1).astype(int)
+        return np.asarray(self.depth[row_indices, column_indices])
 
 
 def project_surface(scene: Scene, camera: Camera) -> Surface:
@@ -66,6 +67,7 @@ def project_surface(scene: Scene, camera: Camera) -> Surface:
     sun_side = -1 if is_sun_on_left else 1
 
     slope = np.hypot(right_slope, forward_slope)
+    # The dot product of the normal and the direction to a low sun at the side, slightly behind.
     incidence = 0.46 - 0.84 * sun_side * right_slope + 0.26 * forward_slope
     incidence /= np.sqrt(1 + slope * slope)
     sunlight = _compute_sunlight(altitudes[:, ::-sun_side], -sun_side * lateral_m[:, ::-sun_side])
@@ -73,7 +75,7 @@ def project_surface(scene: Scene, camera: Camera) -> Surface:
         0.25 + 0.75 * sunlight[:, ::-sun_side]
     )
     ambient_light = 0.12 + 0.16 * incidence
-    light = np.clip(ambient_light + 0.8 * direct_light, 0, 1)
+    light = np.clip(ambient_light + 0.77 * direct_light, 0, 1)
 
     pixel_depth, sky_coverage = _compute_depth_buffer(camera, altitudes, depth)
     return Surface(camera, is_sun_on_left, altitudes, light, slope, pixel_depth, sky_coverage)
@@ -91,7 +93,7 @@ def _sample_relief(
 
     # Terrain at the near plane is cut down to the picture's lower edge, so that no gap opens.
     lower_edge = camera.get_altitudes(np.array(camera.height + 2, dtype=np.float32), depth[0])
-    return np.minimum(altitudes, lower_edge + (depth - depth[0]) * CUTAWAY_SLOPE)
+    return np.asarray(np.minimum(altitudes, lower_edge + (depth - depth[0]) * CUTAWAY_SLOPE))
 
 
 def _compute_slopes(
