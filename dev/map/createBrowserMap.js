@@ -83,6 +83,7 @@ export function createBrowserMap(container, initialProps, {maplibre, icons, tran
   let props = initialProps;
   let drawnOverlays = [];
   let isStyleLoaded = false;
+  let appliedCamera = null;
 
   const map = new maplibre.Map({
     container,
@@ -96,9 +97,17 @@ export function createBrowserMap(container, initialProps, {maplibre, icons, tran
     transformRequest,
   });
   map.touchZoomRotate.disableRotation();
-  moveCamera(map, props.camera, 0);
   // The end-to-end tests query the rendered features through this property.
   container.maplibreMap = map;
+
+  // A hidden screen has no size to fit the camera to, so the move waits for the next resize.
+  function applyCamera() {
+    if (props.camera !== appliedCamera && container.clientHeight > 0) {
+      const duration = appliedCamera ? props.camera.durationMs : 0;
+      appliedCamera = props.camera;
+      moveCamera(map, props.camera, duration);
+    }
+  }
 
   function drawOverlays() {
     if (isStyleLoaded) {
@@ -115,6 +124,8 @@ export function createBrowserMap(container, initialProps, {maplibre, icons, tran
     drawnOverlays = [];
     drawOverlays();
   });
+  applyCamera();
+  map.on('resize', applyCamera);
   map.on('movestart', event => event.originalEvent && props.onPan?.());
   map.on('click', event => dispatchPress(map, event, props));
   map.on('error', ({error}) => {
@@ -131,9 +142,7 @@ export function createBrowserMap(container, initialProps, {maplibre, icons, tran
         isStyleLoaded = false;
         map.setStyle(props.mapStyle, {diff: false});
       }
-      if (props.camera !== previousProps.camera) {
-        moveCamera(map, props.camera, props.camera.durationMs);
-      }
+      applyCamera();
       drawOverlays();
     },
     addMarker(element, coordinates) {

@@ -4,7 +4,7 @@ const ZOOM_TILE_SIZE = 512;
 const GLYPHS_PER_RANGE = 256;
 
 /** The first code point of each glyph range that the server has letters for. */
-export const GLYPH_RANGE_STARTS = [0, 256, 512, 768, 7680, 8192];
+export const GLYPH_RANGE_STARTS = [0, 256, 512, 8192];
 
 export function formatGlyphRange(start) {
   return `${start}-${start + GLYPHS_PER_RANGE - 1}`;

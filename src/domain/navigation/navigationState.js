@@ -11,6 +11,7 @@ const FAR_DISTANCE_M = 500;
 const MAX_FIX_ACCURACY_M = OFF_ROUTE_DISTANCE_M;
 const MIN_STEP_M = 5;
 const TURNAROUND_DISTANCE_M = 30;
+const MAX_SLIP_DISTANCE_M = 100;
 const END_DISTANCE_M = 20;
 
 /**
@@ -34,7 +35,8 @@ export const INITIAL_NAVIGATION_STATE = {
   leftAtMs: null,
 };
 
-function chooseDirection(route, previous, alongM) {
+function chooseDirection(route, previous, hypothesis) {
+  const {alongM} = hypothesis.projection;
   if (alongM <= END_DISTANCE_M) {
     return FORWARD;
   }
@@ -42,12 +44,16 @@ function chooseDirection(route, previous, alongM) {
     return route.kind === 'run' && alongM > route.lengthM / 2 ? BACKWARD : FORWARD;
   }
   const retreatM = (previous.furthestAlongM - alongM) * previous.direction;
-  return retreatM > TURNAROUND_DISTANCE_M ? -previous.direction : previous.direction;
+  // At a hairpin the match can slip back along the line while the user keeps going.
+  const limitM =
+    hypothesis.direction === previous.direction ? MAX_SLIP_DISTANCE_M : TURNAROUND_DISTANCE_M;
+  return retreatM > limitM ? -previous.direction : previous.direction;
 }
 
-function updateProgress(route, previous, projection) {
+function updateProgress(route, previous, hypothesis) {
+  const {projection} = hypothesis;
   const {alongM} = projection;
-  const direction = chooseDirection(route, previous, alongM);
+  const direction = chooseDirection(route, previous, hypothesis);
   const isBehind =
     direction === previous?.direction && (alongM - previous.furthestAlongM) * direction < 0;
   return {projection, direction, furthestAlongM: isBehind ? previous.furthestAlongM : alongM};
@@ -61,7 +67,7 @@ function updateOnRoute(route, state, fix, {offsetM, candidates}) {
   }
   const {accuracyM} = fix;
   const hypotheses = updateHypotheses(route, state.hypotheses, {candidates, movedM, accuracyM});
-  const progress = updateProgress(route, state.progress, hypotheses[0].projection);
+  const progress = updateProgress(route, state.progress, hypotheses[0]);
   const isFinished =
     progress.direction === FORWARD && route.lengthM - progress.furthestAlongM <= END_DISTANCE_M;
   const status = isFinished ? 'finished' : 'onRoute';
