@@ -1,0 +1,16 @@
+import {useEffect, useState} from 'react';
+
+/** Returns `value` once it has stayed the same for `delayMs`. */
+export function useDebouncedValue(value, delayMs) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+
+  useEffect(() => {
+    if (value === debouncedValue) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timeoutId);
+  }, [debouncedValue, delayMs, value]);
+
+  return debouncedValue;
+}
