@@ -4,6 +4,7 @@ import {favoritesReducer} from './favoritesSlice';
 import {offlineReducer} from './offlineSlice';
 import {peaksReducer} from './peaksSlice';
 import {permissionsReducer} from './permissionsSlice';
+import {photosReducer} from './photosSlice';
 import {recordingReducer} from './recordingSlice';
 import {runListReducer} from './runListSlice';
 import {settingsReducer} from './settingsSlice';
@@ -19,6 +20,7 @@ export function createStore(services) {
       offline: offlineReducer,
       peaks: peaksReducer,
       permissions: permissionsReducer,
+      photos: photosReducer,
       recording: recordingReducer,
       runList: runListReducer,
       settings: settingsReducer,

@@ -2,7 +2,7 @@
  * A track in the state `staged` is being imported or deleted, and a photo with `is_staged` is being
  * saved or deleted. No query lists either, and both are purged at launch.
  */
-export const TRACK_SCHEMA = [
+export const trackSchema = [
   `CREATE TABLE tracks (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,

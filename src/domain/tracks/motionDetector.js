@@ -1,0 +1,54 @@
+import {computeDistanceM} from '../geo/distance';
+import {computeSmoothingWeight} from './smoothing';
+
+const SPEED_SMOOTHING_S = 3;
+// A larger decrease than this is braking, and is followed without smoothing.
+const MAX_SPEED_NOISE_MPS = 0.6;
+const START_SPEED_MPS = 0.35;
+const STOP_SPEED_MPS = 0.25;
+const DISPLACEMENT_WINDOW_MS = 30_000;
+const MIN_DISPLACEMENT_M = 10;
+// A reported speed near zero is overruled only by a displacement that drift cannot explain.
+const MIN_DISPLACEMENT_AGAINST_SPEED_M = 25;
+
+/**
+ * Returns a function that takes each fix and returns the estimated speed, which is 0 while the
+ * device stands still. It trusts the receiver's Doppler speed, and falls back to the displacement
+ * over the last half minute.
+ */
+export function createMotionDetector() {
+  let recentFixes = [];
+  let smoothedSpeedMps = 0;
+  let isMovingBySpeed = false;
+
+  function measureDisplacementSpeedMps(fix) {
+    const minDistanceM =
+      fix.speedMps === null ? MIN_DISPLACEMENT_M : MIN_DISPLACEMENT_AGAINST_SPEED_M;
+    for (let index = recentFixes.length - 1; index >= 0; index -= 1) {
+      const earlier = recentFixes[index];
+      const distanceM = computeDistanceM(earlier, fix);
+      if (distanceM > Math.max(minDistanceM, earlier.accuracyM, fix.accuracyM)) {
+        return distanceM / ((fix.timestampMs - earlier.timestampMs) / 1000);
+      }
+    }
+    return 0;
+  }
+
+  return function estimateSpeedMps(fix, elapsedS) {
+    // Android reports a standstill as an unknown speed.
+    const reportedSpeedMps = fix.speedMps ?? 0;
+    const weight = computeSmoothingWeight(elapsedS, SPEED_SMOOTHING_S);
+    smoothedSpeedMps += weight * (reportedSpeedMps - smoothedSpeedMps);
+    smoothedSpeedMps = Math.min(smoothedSpeedMps, reportedSpeedMps + MAX_SPEED_NOISE_MPS);
+    isMovingBySpeed = smoothedSpeedMps >= (isMovingBySpeed ? STOP_SPEED_MPS : START_SPEED_MPS);
+
+    const speedMps = isMovingBySpeed ? smoothedSpeedMps : measureDisplacementSpeedMps(fix);
+    const windowStartMs = fix.timestampMs - DISPLACEMENT_WINDOW_MS;
+    // While the Doppler speed shows motion, no history is kept, so that a stop takes effect at once.
+    recentFixes = isMovingBySpeed
+      ? []
+      : recentFixes.filter(item => item.timestampMs > windowStartMs);
+    recentFixes.push(fix);
+    return speedMps;
+  };
+}

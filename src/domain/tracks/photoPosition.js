@@ -1,0 +1,9 @@
+/**
+ * Returns the `{lat, lon}` for a new photo of `track`: the latest fix, else the last point, else
+ * null. A fix from before the last point, or from before the track was started, is not current.
+ */
+export function choosePhotoPosition(track, lastFix, lastPoint) {
+  const isFixCurrent = lastFix?.timestampMs >= (lastPoint?.timeMs ?? track.createdAtMs);
+  const source = isFixCurrent ? lastFix : lastPoint;
+  return source ? {lat: source.lat, lon: source.lon} : null;
+}
