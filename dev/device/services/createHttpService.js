@@ -10,13 +10,15 @@ export function createHttpService({appProcess, getState, recordEffect, fetchFrom
     }
     const request = {url: String(url), status: null};
     recordEffect('requests', request);
-    const response = await respondInMode(
-      serverMode,
-      () => fetchFromServer(url, options),
-      options.signal,
-    );
-    request.status = response.status;
-    return response;
+    try {
+      const fetchResponse = () => fetchFromServer(url, options);
+      const response = await respondInMode(serverMode, fetchResponse, options.signal);
+      request.status = response.status;
+      return response;
+    } catch (error) {
+      request.status = 'failed';
+      throw error;
+    }
   }
 
   return {fetch: appProcess.guardCall(fetchResource)};

@@ -1,0 +1,7 @@
+import path from 'node:path';
+import {createConfig} from './support/createConfig';
+
+export default createConfig({
+  testMatch: '*.external.spec.js',
+  region: {id: 'innsbruck', dataDirectory: path.join(__dirname, '../../shared/regions/innsbruck')},
+});

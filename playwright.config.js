@@ -1,0 +1,3 @@
+import {createConfig} from './e2e/support/createConfig';
+
+export default createConfig({testMatch: '*.spec.js', testIgnore: '*.external.spec.js'});
