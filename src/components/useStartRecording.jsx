@@ -35,7 +35,10 @@ export function useStartRecording() {
   }
 
   async function obtainLocation() {
-    if ((await dispatch(requestPermission('location'))) !== 'granted') {
+    if (getStatus('location') !== 'granted') {
+      await dispatch(requestPermission('location'));
+    }
+    if (getStatus('location') !== 'granted') {
       await showPrompt('location');
     }
     return getStatus('location') === 'granted';

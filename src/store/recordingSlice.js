@@ -3,6 +3,7 @@ import {purgeStagedPhotos} from '../data/photoStorage';
 import {findRunOfTrack, getDayPart} from '../domain/tracks/nameSuggestion';
 import {normalizeTrackName} from '../domain/tracks/trackName';
 import {selectRunSummaries} from './catalogSlice';
+import {checkPermissions} from './permissionsSlice';
 import {deleteTrack, loadTracks} from './tracksSlice';
 
 const MIN_POINT_COUNT = 2;
@@ -55,12 +56,15 @@ export const selectRecording = state => state.recording;
 /** Returns the track that is recording or paused, with its live statistics, or null. */
 export const selectOpenTrack = state => state.recording.track;
 
-/** Returns 'recording', 'paused' or null, which changes far less often than the track. */
-export const selectOpenTrackState = state => state.recording.track?.state ?? null;
-
 export function initializeRecording() {
   return async (dispatch, getState, services) => {
-    services.recorder.subscribe(snapshot => dispatch(recorderChanged(snapshot)));
+    services.recorder.subscribe(snapshot => {
+      dispatch(recorderChanged(snapshot));
+      // The recorder also pauses by itself, when the location permission is revoked.
+      if (snapshot.track?.state === 'paused') {
+        dispatch(checkPermissions());
+      }
+    });
     await services.recorder.recover();
     dispatch(recoveryCompleted());
     // Staged photos are invisible, so a failed clean-up can wait for the next launch.
@@ -95,7 +99,7 @@ export function resumeRecording() {
 }
 
 /**
- * Finishes the open track under a suggested name and resolves with it. A track that is too short to
+ * Finishes the open track under a suggested name and resolves with that name. A track that is too short to
  * keep is only paused, and the result is null.
  */
 export function stopRecording() {
@@ -108,7 +112,7 @@ export function stopRecording() {
     const name = suggestName(getState(), services, track);
     await services.recorder.finish({name});
     await dispatch(loadTracks());
-    return {...track, name, state: 'finished'};
+    return name;
   };
 }
 
