@@ -9,6 +9,7 @@ import {RecordingScreen} from '../screens/Recording/RecordingScreen';
 import {RunDetailScreen} from '../screens/RunDetail/RunDetailScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {TrackDetailScreen} from '../screens/TrackDetail/TrackDetailScreen';
+import {TrackMapScreen} from '../screens/TrackMap/TrackMapScreen';
 import {useTheme} from '../theme';
 import {IncomingFileHandler} from './IncomingFileHandler';
 import {ROUTES} from './routes';
@@ -39,6 +40,7 @@ export function RootNavigator() {
           <Stack.Group screenOptions={FULL_SCREEN_MAP}>
             <Stack.Screen name={ROUTES.navigation} component={NavigationScreen} />
             <Stack.Screen name={ROUTES.recording} component={RecordingScreen} />
+            <Stack.Screen name={ROUTES.trackMap} component={TrackMapScreen} />
           </Stack.Group>
           <Stack.Group screenOptions={SLIDE_UP}>
             <Stack.Screen name={ROUTES.camera} component={CameraScreen} />

@@ -11,6 +11,7 @@ export const ROUTES = {
   camera: 'Camera',
   photo: 'Photo',
   trackDetail: 'TrackDetail',
+  trackMap: 'TrackMap',
   settings: 'Settings',
 
   // The tabs
