@@ -11,3 +11,8 @@ export class RefusedFileError extends Error {
     this.reason = reason;
   }
 }
+
+/** Returns the `reason` of a `RefusedFileError`, and 'failed' for any other error. */
+export function getFailureReason(error) {
+  return error instanceof RefusedFileError ? error.reason : 'failed';
+}

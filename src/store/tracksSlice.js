@@ -64,10 +64,7 @@ export function renameTrack(trackId, name) {
 /** Deletes a track in any state, with its points, photos and export files. */
 export function deleteTrack(trackId) {
   return async (dispatch, getState, services) => {
-    try {
-      await deleteTrackData(services, trackId);
-    } finally {
-      await dispatch(loadTracks());
-    }
+    await deleteTrackData(services, trackId);
+    await dispatch(loadTracks());
   };
 }

@@ -19,5 +19,7 @@ export async function purgeStagedTracks(services) {
 /** Deletes a track with its points, photos and export files. */
 export async function deleteTrackData(services, trackId) {
   await updateTrack(services.database, trackId, {state: 'staged'});
-  await purgeStagedTrack(services, trackId);
+  await purgeStagedTrack(services, trackId).catch(() => {
+    // The track is hidden from here on, and the next launch purges it.
+  });
 }

@@ -1,3 +1,47 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Share from 'lucide-react-native/icons/share';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {sumField} from '../../domain/tracks/trackIntervals';
+import {selectTracks} from '../../store/tracksSlice';
+import {BackupSheet} from './BackupSheet';
+import {useBackup} from './useBackup';
+
 export function BackupSection() {
-  return null;
+  const {t} = useTranslation();
+  const tracks = useSelector(selectTracks);
+  const backup = useBackup();
+
+  const hasTracks = tracks.length > 0;
+  const contents = [
+    t('tracks.trackCount', {count: tracks.length}),
+    t('tracks.photoCount', {count: sumField(tracks, 'photoCount')}),
+  ];
+
+  return (
+    <Card title={t('tracks.backup.title')} detail={hasTracks ? contents.join(' · ') : null}>
+      <AppText color="textSecondary">
+        {t(hasTracks ? 'tracks.backup.explanation' : 'tracks.backup.emptyExplanation')}
+      </AppText>
+      {hasTracks ? (
+        <Button
+          icon={Share}
+          label={t('tracks.backup.create.action')}
+          size="small"
+          onPress={backup.startBackup}
+        />
+      ) : null}
+      <Button
+        icon={ArchiveRestore}
+        label={t('tracks.backup.restore.action')}
+        variant="secondary"
+        size="small"
+        onPress={backup.startRestore}
+      />
+      <BackupSheet backup={backup} />
+    </Card>
+  );
 }

@@ -1,0 +1,25 @@
+import {useEffect, useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {analyzeTrack} from '../domain/tracks/trackAnalysis';
+import {loadTrackPoints} from '../store/tracksSlice';
+
+/** Loads a finished track's points. `analysis`, from `analyzeTrack`, is null until then. */
+export function useTrackAnalysis(trackId) {
+  const dispatch = useDispatch();
+  const [result, setResult] = useState(null);
+
+  useEffect(() => {
+    let isCurrent = true;
+    dispatch(loadTrackPoints(trackId))
+      .then(analyzeTrack)
+      // A null result with this `trackId` reports the failure.
+      .catch(() => null)
+      .then(analysis => isCurrent && setResult({trackId, analysis}));
+    return () => {
+      isCurrent = false;
+    };
+  }, [dispatch, trackId]);
+
+  const isLoaded = result?.trackId === trackId;
+  return {analysis: isLoaded ? result.analysis : null, hasFailed: isLoaded && !result.analysis};
+}

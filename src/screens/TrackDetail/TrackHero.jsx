@@ -1,0 +1,84 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {FigureRow} from '../../components/FigureRow';
+import {HeroCard} from '../../components/HeroCard';
+import {IconBadge} from '../../components/IconBadge';
+import {Skeleton} from '../../components/Skeleton';
+import {TrackMap} from '../../components/TrackMap';
+import {getTrackDateMs} from '../../domain/tracks/trackList';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
+import {createStyleHook} from '../../theme';
+
+const MAP_HEIGHT = 320;
+const NARROW_MAP_HEIGHT = 240;
+const MAP_INSETS = {top: 24};
+
+export function TrackHero({track, analysis, hasFailed, photos, onOpenMap}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const height = useIsNarrowWindow() ? NARROW_MAP_HEIGHT : MAP_HEIGHT;
+  const {formatDate, formatHours, formatKilometers, formatNumber} = useFormatters();
+
+  const movingTimeMin = track.movingTimeS === null ? null : track.movingTimeS / 60;
+  const figures = [
+    {label: t('tracks.figures.distance'), unit: 'km', value: formatKilometers(track.distanceM)},
+    {label: t('tracks.figures.moving'), unit: 'h', value: formatHours(movingTimeMin)},
+    {label: t('tracks.figures.ascent'), unit: 'm', value: formatNumber(track.ascentM)},
+  ];
+
+  function renderMap() {
+    if (hasFailed) {
+      return (
+        <View style={styles.failure}>
+          <IconBadge icon={MapPinOff} tone="warning" />
+          <AppText color="textSecondary" style={styles.failureText}>
+            {t('tracks.map.loadFailed')}
+          </AppText>
+        </View>
+      );
+    }
+    if (analysis === null) {
+      return <Skeleton height={height} radius={0} />;
+    }
+    return (
+      <TrackMap
+        track={track}
+        analysis={analysis}
+        photos={photos}
+        insets={MAP_INSETS}
+        isInteractive={false}
+        onPress={onOpenMap}
+      />
+    );
+  }
+
+  return (
+    <HeroCard media={<View style={[styles.media, {height}]}>{renderMap()}</View>}>
+      <View style={styles.titles}>
+        <AppText variant="captionStrong" color="textSecondary">
+          {`${formatDate(getTrackDateMs(track), 'full')} · ${t(`tracks.source.${track.source}`)}`}
+        </AppText>
+        <AppText role="heading" variant="heading">
+          {track.name}
+        </AppText>
+      </View>
+      <FigureRow figures={figures} />
+    </HeroCard>
+  );
+}
+
+const useStyles = createStyleHook(({colors, spacing}) => ({
+  media: {backgroundColor: colors.inset},
+  titles: {gap: spacing.xs},
+  failure: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.xl,
+  },
+  failureText: {textAlign: 'center'},
+}));
