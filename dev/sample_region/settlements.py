@@ -13,6 +13,10 @@ from kufe_server.importer.geodesy import FloatArray
 
 # The minimum zoom and the label rank of each place class.
 PLACE_PROMINENCE = {"town": (6, 8), "village": (9, 11), "hamlet": (12, 15)}
+STREET_NAMES = (
+    "Rodelweg Mühlgasse Kirchweg Sägeweg Schmiedgasse Brunnenweg Schulgasse Angerweg Bachgasse "
+    "Lärchenweg Sonnleiten Auweg"
+)
 STREET_SPACING_M = 105
 HOUSE_SPACING_M = 29
 FARM_SPACING_M = 85
@@ -63,6 +67,10 @@ def create_village(
         Feature("landuse", 8, built_area, {"class": "residential"}),
         *(Feature("transportation", 12, street, {"class": "minor"}) for street in streets),
         *(create_building(house) for house in houses),
+        *(
+            Feature("transportation_name", 14, lane, {"class": "minor", "name": name})
+            for lane, name in zip(lanes, STREET_NAMES.split(), strict=False)
+        ),
     ]
 
 

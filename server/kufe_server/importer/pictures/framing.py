@@ -140,12 +140,15 @@ def _score_camera(scene: Scene, camera: Camera, line: FloatArray) -> float:
     size = np.sqrt((width + 0.25) * (height + 0.05))
     wide_angle = max(0.0, 0.85 - camera.focal_length_px / camera.width)
 
-    depth = camera.subject_distance_m * np.array([[0.4], [0.55], [1.5], [2.5], [4]])
+    depth = camera.subject_distance_m * np.array([[0.32], [0.42], [0.55], [1.5], [2.5], [4]])
     lateral_m = camera.get_lateral_offsets(np.linspace(0, camera.width, 7), depth)
     x, y = camera.get_ground_positions(lateral_m, depth)
-    finish_sight_line = camera.get_altitudes(rows.max(keepdims=True), depth[:2])
-    high_foreground = np.mean(scene.sample_altitudes(x[:2], y[:2]) > finish_sight_line)
+    foreground_row = rows.max(keepdims=True) + 0.1 * camera.height
+    foreground_limits = camera.get_altitudes(foreground_row, depth[:3])
+    high_foreground = np.mean(scene.sample_altitudes(x[:3], y[:3]) > foreground_limits)
     outside_region = 1 - np.mean(scene.terrain.contains_positions(x, y))
 
     hidden = measure_hidden_fraction(scene, camera, line)
-    return float(1.5 * size - 6 * hidden - wide_angle - high_foreground - 0.3 * outside_region)
+    return float(
+        1.5 * size - 6 * hidden - wide_angle - 0.8 * high_foreground - 0.3 * outside_region
+    )

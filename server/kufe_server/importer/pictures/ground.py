@@ -39,7 +39,8 @@ def paint_ground(scene: Scene, surface: Surface) -> Image.Image:
 
     # Where trees are too small to draw, the ground takes the canopy's color.
     tree_height_px = get_tree_height_m(camera) * camera.focal_length_px / depth
-    canopy = 0.2 + 0.55 * smooth_step(tree_height_px, MIN_TREE_HEIGHT_PX * 2.2, MIN_TREE_HEIGHT_PX)
+    canopy = 0.2 * smooth_step(tree_height_px, 45, 15)
+    canopy += 0.55 * smooth_step(tree_height_px, MIN_TREE_HEIGHT_PX * 2.2, MIN_TREE_HEIGHT_PX)
     # The slope is capped, so that even walls keep snow on their ledges.
     ledges = sample_noise((x + y) / 1.9, (altitudes + 0.3 * x) / 0.7)
     exposure = np.minimum(slope, 1.12) + 0.11 * (grain + ledges)
@@ -47,7 +48,7 @@ def paint_ground(scene: Scene, surface: Surface) -> Image.Image:
 
     colors = blend_colors(*SNOW_COLORS, light * (1 - 0.1 * forest))
     _apply_material(colors, ROCK_COLORS, 0.9 * light - 0.15 * ledges, 0.9 * rock * (1 - forest))
-    _apply_material(colors, CANOPY_COLORS, light, forest * (canopy + 0.05 * grain))
+    _apply_material(colors, CANOPY_COLORS, light, forest * canopy * (1 + 0.08 * grain))
     _apply_material(colors, WATER_COLORS, light, smooth_step(water, 0.2, 0.6))
     _apply_material(colors, ROAD_COLORS, light, smooth_step(roads, 0.35, 0.65))
     colors = blend_colors(colors, HAZE_COLOR, compute_haze(camera, depth))
