@@ -9,7 +9,7 @@ import {Button} from './Button';
  * Explains why the app needs the location, with a button that asks for it and a link to the
  * system settings. The caller supplies the surface and the title (`common.location.title`).
  */
-export function LocationPermissionPrompt({message, size}) {
+export function LocationPermissionPrompt({message, size, isCentered = false}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {status, request, openSettings} = usePermission('location');
@@ -17,7 +17,7 @@ export function LocationPermissionPrompt({message, size}) {
 
   return (
     <View style={styles.container}>
-      <AppText color="textSecondary" style={styles.message}>
+      <AppText color="textSecondary" style={[styles.message, isCentered && styles.centered]}>
         {message ?? t('common.location.explanation')}
       </AppText>
       {canRequest ? (
@@ -36,4 +36,5 @@ export function LocationPermissionPrompt({message, size}) {
 const useStyles = createStyleHook(({spacing}) => ({
   container: {alignSelf: 'stretch', gap: spacing.sm},
   message: {marginBottom: spacing.sm},
+  centered: {textAlign: 'center'},
 }));

@@ -57,9 +57,13 @@ function countCoveredSummits(skyline, leftDeg, widthDeg) {
 // summit, unless shifting it to one side leaves more neighbors room for their leader lines.
 function listPlacements({bearingDeg, elevationDeg}, {widthPx, heightPx}, skyline, degPerPx) {
   const widthDeg = widthPx * degPerPx;
+  const gapDeg = LABEL_GAP_PX * degPerPx;
   const sides = [widthPx / 2, LEADER_INSET_PX, widthPx - LEADER_INSET_PX]
     .map(offsetPx => bearingDeg - offsetPx * degPerPx)
-    .map(leftDeg => ({leftDeg, summitCount: countCoveredSummits(skyline, leftDeg, widthDeg)}))
+    .map(leftDeg => ({
+      leftDeg,
+      summitCount: countCoveredSummits(skyline, leftDeg - gapDeg, widthDeg + 2 * gapDeg),
+    }))
     .sort((first, second) => first.summitCount - second.summitCount);
 
   const placements = [];

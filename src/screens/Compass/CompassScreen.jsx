@@ -1,3 +1,15 @@
+import {useTranslation} from 'react-i18next';
+import {InstrumentContent} from '../../components/instruments/InstrumentContent';
+import {InstrumentPage} from '../../components/instruments/InstrumentPage';
+import {Compass} from './Compass';
+
 export function CompassScreen() {
-  return null;
+  const {t} = useTranslation();
+  return (
+    <InstrumentPage title={t('tools.compass.title')}>
+      <InstrumentContent>
+        <Compass />
+      </InstrumentContent>
+    </InstrumentPage>
+  );
 }
