@@ -9,6 +9,16 @@ const STYLE_SCHEMA = z.object({version: z.literal(8)});
 // The share of the progress that the pictures account for.
 const PICTURES_FRACTION = 0.2;
 
+function rejectOnAbort(signal) {
+  return new Promise((resolve, reject) => {
+    const rejectAsAborted = () => reject(new Error('The run download was aborted'));
+    signal.addEventListener('abort', rejectAsAborted);
+    if (signal.aborted) {
+      rejectAsAborted();
+    }
+  });
+}
+
 async function downloadPictures({config, files}, run, directory, {signal, onProgress}) {
   const imageUrls = [...new Set([run.thumbnailUrl, ...run.imageUrls])];
   const imagePaths = {};
@@ -34,7 +44,8 @@ async function downloadPictures({config, files}, run, directory, {signal, onProg
 export async function downloadRun(services, run, {tilesetVersion, signal, onProgress}) {
   const stylePath = `/style.json?v=${tilesetVersion}`;
   // MapLibre would store a Wi-Fi login page as a style with no tiles and call the pack complete.
-  await fetchResource(services, {path: stylePath, schema: STYLE_SCHEMA});
+  const styleRequest = fetchResource(services, {path: stylePath, schema: STYLE_SCHEMA});
+  await Promise.race([styleRequest, rejectOnAbort(signal)]);
 
   const area = computeOfflineArea(run);
   const directory = `${SAVED_RUNS_DIRECTORY}/${createUuid()}`;

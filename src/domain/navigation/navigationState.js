@@ -8,7 +8,7 @@ const OFF_ROUTE_DELAY_MS = 15_000;
 const REJOIN_DISTANCE_M = 40;
 const FAR_DISTANCE_M = 500;
 // A fix that may be further off than the off-route limit cannot tell which side of it the user is on.
-const MAX_FIX_ACCURACY_M = OFF_ROUTE_DISTANCE_M;
+export const MAX_FIX_ACCURACY_M = OFF_ROUTE_DISTANCE_M;
 const MIN_STEP_M = 5;
 const TURNAROUND_DISTANCE_M = 30;
 const MAX_SLIP_DISTANCE_M = 100;

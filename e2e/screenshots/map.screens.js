@@ -1,0 +1,145 @@
+import {createRouteFixes} from '../../dev/testing/factories';
+import {expect, test} from '../support/fixtures';
+import {queryMapFeatures, setMapView, waitForMapIdle} from '../support/mapQueries';
+
+const TIME = '2027-01-15T14:50:00+01:00';
+const GRANTED = {time: TIME, permissions: {location: 'granted', backgroundLocation: 'granted'}};
+const STYLE_ZOOMS = [9, 12, 14, 16];
+
+/** Opens a run with switchbacks, whichever region the API serves. */
+async function openLongRun(app) {
+  const {runs, region} = await app.fetchCatalog();
+  const run = runs.find(({name}) => ['Serles', 'Firnauer Alm'].includes(name));
+  await app.openRun(run.name);
+  return {run, region};
+}
+
+function createSteps({app, page, capture}) {
+  return {
+    press: key => page.getByRole('button', {name: app.t(key)}).click(),
+    async captureMap(name, layerId) {
+      await expect.poll(() => queryMapFeatures(page, layerId)).not.toHaveLength(0);
+      await waitForMapIdle(page);
+      await capture(name);
+    },
+  };
+}
+
+function toFixPosition({lat, lon, alt}, accuracyM = 8) {
+  return {lat, lon, altM: alt, accuracyM};
+}
+
+test('map tab', async ({app, device, page, capture}) => {
+  const {press, captureMap} = createSteps({app, page, capture});
+  await app.open({time: TIME});
+  await app.openTab(app.t('common.tabs.map'));
+  await captureMap('map', 'run-start');
+
+  await app.openTab(app.t('common.tabs.runs'));
+  await openLongRun(app);
+  await press('runs.showOnMap');
+  await captureMap('map-run', 'route-line');
+
+  await device.setConnected(false);
+  await captureMap('map-no-connection', 'route-line');
+});
+
+test('map style', async ({app, page, capture}) => {
+  const {press, captureMap} = createSteps({app, page, capture});
+  await app.open({time: TIME});
+  const {run, region} = await openLongRun(app);
+  await press('runs.showOnMap');
+  await expect.poll(() => queryMapFeatures(page, 'route-line')).not.toHaveLength(0);
+  for (const zoom of STYLE_ZOOMS) {
+    await setMapView(page, {...run.start, zoom});
+    await captureMap(`map-${region.id}-zoom-${zoom}`, 'selected-start');
+  }
+});
+
+test('map without a catalog', async ({app, page, capture}) => {
+  await app.open({isConnected: false});
+  await app.openTab(app.t('common.tabs.map'));
+  await waitForMapIdle(page);
+  await capture('map-empty');
+});
+
+test('navigation before the run', async ({app, device, page, capture}) => {
+  const {press, captureMap} = createSteps({app, page, capture});
+  await app.open({time: TIME, position: null, promptAnswers: {location: 'blocked'}});
+  const {run} = await openLongRun(app);
+  await press('runs.start');
+  await captureMap('navigation-no-permission', 'route-line');
+
+  await device.setForeground(false);
+  await device.setPermission('location', 'granted');
+  await device.setForeground(true);
+  await page.getByText(app.t('map.waitingForPosition')).waitFor();
+  await captureMap('navigation-waiting', 'route-line');
+
+  await device.setPosition({lat: run.start.lat + 0.05, lon: run.start.lon + 0.03, altM: 720});
+  await captureMap('navigation-far', 'position-dot');
+});
+
+test('navigation on the run', async ({app, device, page, capture}) => {
+  const {press, captureMap} = createSteps({app, page, capture});
+  await app.open({...GRANTED, position: null});
+  const {run} = await openLongRun(app);
+  const getPoint = fraction => run.geometry[Math.floor((run.geometry.length - 1) * fraction)];
+  await press('runs.start');
+  await device.setPose({headingDeg: 320});
+  await device.setPosition(toFixPosition(getPoint(0.9)));
+  await captureMap('navigation-climbing', 'position-cone');
+
+  await device.setPosition(toFixPosition(getPoint(0)));
+  await device.setPosition(toFixPosition(getPoint(0.4)));
+  await captureMap('navigation-riding', 'position-cone');
+
+  await press('recording.record');
+  await page
+    .getByRole('button', {name: app.t('recording.record'), exact: true})
+    .waitFor({state: 'hidden'});
+  const stretch = run.geometry.slice(
+    run.geometry.indexOf(getPoint(0.4)),
+    run.geometry.indexOf(getPoint(0.55)),
+  );
+  await device.emitFixes(createRouteFixes(stretch, {startMs: (await device.getTimeMs()) + 1000}));
+  await captureMap('navigation-recording', 'live-track-32-line');
+
+  const lastPoint = stretch.at(-1);
+  const easternmostLon = Math.max(...run.geometry.map(({lon}) => lon));
+  const detour = [lastPoint, {...lastPoint, lon: easternmostLon + 0.002}];
+  await device.emitFixes(createRouteFixes(detour, {startMs: (await device.getTimeMs()) + 1000}));
+  await captureMap('navigation-off-route', 'position-dot');
+
+  await device.setTimeMs((await device.getTimeMs()) + 60_000);
+  await page.getByText(app.t('map.navigation.stale', {time: ''}).slice(0, 12)).waitFor();
+  await captureMap('navigation-stale', 'position-dot');
+});
+
+test('saving a run', async ({app, device, page, capture}) => {
+  const {press} = createSteps({app, page, capture});
+  await app.open({time: TIME});
+  await openLongRun(app);
+  await device.setState({serverMode: 'timeout'});
+  await press('map.offline.save');
+  await capture('offline-saving');
+
+  await press('map.offline.cancelHint');
+  await device.setState({serverMode: 'error'});
+  await press('map.offline.save');
+  await page.getByText(app.t('map.offline.failed')).waitFor();
+  await capture('offline-failed');
+
+  await device.setState({serverMode: 'ok'});
+  await press('map.offline.retry');
+  await page.getByRole('button', {name: app.t('map.offline.available')}).waitFor();
+  await capture('offline-saved');
+
+  await press('map.offline.available');
+  await capture('offline-sheet');
+
+  await app.relaunch();
+  await press('settings.title');
+  await page.getByText(app.t('map.offline.sectionTitle')).scrollIntoViewIfNeeded();
+  await capture('offline-settings');
+});

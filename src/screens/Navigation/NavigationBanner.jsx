@@ -1,0 +1,54 @@
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {MAX_FIX_ACCURACY_M} from '../../domain/navigation/navigationState';
+import {useFormatters} from '../../hooks/useFormatters';
+import {usePermission} from '../../hooks/usePermission';
+
+/** The most urgent notice about the position, if there is one. */
+export function NavigationBanner({routeKind, location, isStale, navigationState}) {
+  const {t} = useTranslation();
+  const {formatDistance, formatTime} = useFormatters();
+  const {openSettings} = usePermission('location');
+  const {fix, isGranted, isUnavailable} = location;
+  const {status, offsetM} = navigationState;
+
+  if (!isGranted) {
+    return (
+      <Banner
+        icon={LocateOff}
+        tone="warning"
+        message={t('map.navigation.noPermission')}
+        actionLabel={t('common.openSettings')}
+        onAction={openSettings}
+      />
+    );
+  }
+  if (!fix) {
+    return isUnavailable ? (
+      <Banner icon={LocateOff} tone="warning" message={t('map.locationOff')} />
+    ) : (
+      <Banner icon={SatelliteDish} message={t('map.waitingForPosition')} />
+    );
+  }
+  if (isStale) {
+    const message = t('map.navigation.stale', {time: formatTime(fix.timestampMs)});
+    return <Banner icon={SatelliteDish} tone="warning" message={message} />;
+  }
+  if (status === 'offRoute') {
+    const message = t(`map.navigation.offRoute.${routeKind}`, {distance: formatDistance(offsetM)});
+    return <Banner icon={TriangleAlert} tone="danger" message={message} />;
+  }
+  if (status !== 'far' && fix.accuracyM > MAX_FIX_ACCURACY_M) {
+    const message = t('map.navigation.weakSignal', {distance: formatDistance(fix.accuracyM)});
+    return <Banner icon={SatelliteDish} tone="warning" message={message} />;
+  }
+  if (status === 'far' || status === 'approaching') {
+    const message = t(`map.navigation.far.${routeKind}`, {distance: formatDistance(offsetM)});
+    return <Banner icon={MapPin} message={message} />;
+  }
+  return null;
+}

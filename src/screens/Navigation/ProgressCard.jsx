@@ -1,0 +1,102 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {ElevationProfile} from '../../components/ElevationProfile';
+import {FigureRow} from '../../components/FigureRow';
+import {HeroCard} from '../../components/HeroCard';
+import {RecordToggle} from '../../components/RecordToggle';
+import {computeRemainingWay} from '../../domain/navigation/remainingWay';
+import {computeDaylightLeftMin} from '../../domain/runs/daylight';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useNow} from '../../hooks/useNow';
+import {createStyleHook, useTheme} from '../../theme';
+
+const DAYLIGHT_REFRESH_INTERVAL_MS = 30_000;
+// Below this height the map needs the room more than the profile does.
+const MIN_WINDOW_HEIGHT_FOR_FULL_PROFILE = 700;
+
+function useDaylightFigure(position) {
+  const {t} = useTranslation();
+  const {formatHours} = useFormatters();
+  const nowMs = useNow(DAYLIGHT_REFRESH_INTERVAL_MS);
+  const daylightMin = useMemo(() => computeDaylightLeftMin(nowMs, position), [nowMs, position]);
+  return {label: t('map.navigation.daylight'), unit: 'h', value: formatHours(daylightMin)};
+}
+
+function getFigureKeys({goal, isClimbing}, hasProgress) {
+  if (hasProgress) {
+    return {distanceKey: `distanceTo.${goal}`, heightKey: isClimbing ? 'toClimb' : 'toDescend'};
+  }
+  return {distanceKey: 'length', heightKey: isClimbing ? 'climb' : 'descent'};
+}
+
+function getPhase(route, {status, progress}, {isClimbing}) {
+  if (status === 'finished') {
+    return 'finished';
+  }
+  if (route.kind !== 'run' || progress === null) {
+    return null;
+  }
+  return isClimbing ? 'climbing' : 'riding';
+}
+
+/** The route's name, what is left of it, its profile and the Record toggle. */
+export function ProgressCard({name, route, runId, navigationState}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const {formatKilometers, formatNumber} = useFormatters();
+  const isShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_FULL_PROFILE;
+  const daylightFigure = useDaylightFigure(route.vertices[0]);
+  const {progress} = navigationState;
+  const way = useMemo(() => computeRemainingWay(route, progress), [route, progress]);
+  const profile = useMemo(
+    () => route.vertices.map(({alongM, altM}) => ({distanceM: alongM, altM})),
+    [route],
+  );
+
+  const {distanceKey, heightKey} = getFigureKeys(way, progress !== null);
+  const phase = getPhase(route, navigationState, way);
+  const hasProfile = way.heightM !== null && route.lengthM > 0;
+  const figures = [
+    {label: t(`map.navigation.${distanceKey}`), unit: 'km', value: formatKilometers(way.distanceM)},
+    {label: t(`map.navigation.${heightKey}`), unit: 'm', value: formatNumber(way.heightM)},
+    daylightFigure,
+  ];
+
+  return (
+    <HeroCard>
+      <View style={styles.titleLine}>
+        <AppText role="heading" variant="rowTitle" numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
+        {phase ? (
+          <AppText variant="overline" color={phase === 'finished' ? 'success' : 'textSecondary'}>
+            {t(`map.navigation.phase.${phase}`)}
+          </AppText>
+        ) : null}
+      </View>
+      <FigureRow figures={figures} />
+      {hasProfile ? (
+        <View style={styles.profile}>
+          <ElevationProfile
+            points={profile}
+            color={colors.runLine}
+            height={isShort ? 30 : 56}
+            hasAxes={false}
+            markerDistanceM={progress?.projection.alongM ?? null}
+          />
+        </View>
+      ) : null}
+      <RecordToggle runId={runId} />
+    </HeroCard>
+  );
+}
+
+const useStyles = createStyleHook(({spacing}) => ({
+  titleLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  name: {flex: 1},
+  // Aligns the curve, which has margins of its own, with the text.
+  profile: {margin: -spacing.sm},
+}));
