@@ -39,7 +39,8 @@ def encode_contour_layer(smoothed_model: ElevationModel, address: TileAddress) -
     lowest_level_m = int(heights_m.min() // CONTOUR_INTERVAL_M) * CONTOUR_INTERVAL_M
     for level_m in range(lowest_level_m, int(heights_m.max()) + 1, CONTOUR_INTERVAL_M):
         lines = [
-            shapely.LineString(np.asarray(points)) for points in generator.lines(level_m + LEVEL_OFFSET_M)
+            shapely.LineString(np.asarray(points))
+            for points in generator.lines(level_m + LEVEL_OFFSET_M)
         ]
         geometry = shapely.MultiLineString(
             [line for line in lines if not line.is_closed or line.length >= MIN_RING_LENGTH]
