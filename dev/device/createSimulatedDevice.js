@@ -117,12 +117,16 @@ export function createSimulatedDevice(host) {
     return `/containers/${launchCount}`;
   }
 
+  function kill() {
+    appProcess?.kill();
+    setEffects({isKeptAwake: false, backgroundNotification: null});
+  }
+
   /** Kills the running process, if any, and returns the `DeviceServices` of a new one. */
   function launch() {
-    appProcess?.kill();
+    kill();
     appProcess = createAppProcess({onListenersChange: notifyListeners});
     fileSystem = createFileSystem(storage.getBucket('files'), createNextContainerPath());
-    setEffects({isKeptAwake: false, backgroundNotification: null});
     const services = createDeviceServices({
       ...host,
       appProcess,
@@ -159,9 +163,10 @@ export function createSimulatedDevice(host) {
     getState,
     getEffects,
     subscribe,
+    notifyListeners,
     setNextPickedFile,
     launch,
-    kill: () => appProcess.kill(),
+    kill,
     killAfterWrites: writeCount => appProcess.killAfterWrites(writeCount),
     openCamera: () => appProcess.subscribe('camera', () => {}),
     listFiles: () => fileSystem.listFiles(),

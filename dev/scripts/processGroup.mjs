@@ -34,6 +34,7 @@ async function stopChild(child) {
 /** Starts child processes that stop together, at the latest when this process exits. */
 export function createProcessGroup() {
   const children = [];
+  let isStopped = false;
   const listRunningChildren = () => children.filter(getIsRunning);
   process.once('exit', () =>
     listRunningChildren().forEach(child => signalProcessTree(child, 'SIGKILL')),
@@ -46,6 +47,9 @@ export function createProcessGroup() {
    * @param {{env?: object, isOutputShown?: boolean}} [options]
    */
   function startCommand([command, ...args], {env, isOutputShown = false} = {}) {
+    if (isStopped) {
+      throw new Error(`Cannot start ${command}: the process group is stopped.`);
+    }
     const outputMode = isOutputShown ? 'inherit' : 'pipe';
     const child = spawn(command, args, {
       cwd: ROOT_DIRECTORY,
@@ -72,6 +76,10 @@ export function createProcessGroup() {
     return stdout.trim();
   }
 
-  const stopAll = () => Promise.all(listRunningChildren().map(stopChild));
+  async function stopAll() {
+    isStopped = true;
+    await Promise.all(listRunningChildren().map(stopChild));
+  }
+
   return {startCommand, runCommand, stopAll};
 }

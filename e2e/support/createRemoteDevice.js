@@ -1,3 +1,11 @@
+/** Playwright transfers a Uint8Array to the page, but not its subclass Buffer. */
+function convertBuffers(argument) {
+  if (Buffer.isBuffer(argument)) {
+    return new Uint8Array(argument);
+  }
+  return argument?.content ? {...argument, content: convertBuffers(argument.content)} : argument;
+}
+
 function convertAttachments(message) {
   if (!message.attachments) {
     return message;
@@ -11,7 +19,7 @@ export function createRemoteDevice(page) {
   function callMethod(name, args = []) {
     return page.evaluate(
       ([methodName, methodArgs]) => window.simulator.device[methodName](...methodArgs),
-      [name, args],
+      [name, args.map(convertBuffers)],
     );
   }
 

@@ -18,10 +18,17 @@ export const test = baseTest.extend({
     await server.stop();
   },
 
-  async app({page, locale, textScale, fixtureServer}, provide) {
-    const consoleWatch = watchConsole(page);
+  consoleWatch: [
+    async ({page}, provide) => {
+      const consoleWatch = watchConsole(page);
+      await provide(consoleWatch);
+      expect(consoleWatch.listUnexpectedMessages(), 'console errors and warnings').toEqual([]);
+    },
+    {auto: true},
+  ],
+
+  async app({page, locale, textScale, fixtureServer, consoleWatch}, provide) {
     await provide(createAppDriver({page, locale, textScale, fixtureServer, consoleWatch}));
-    expect(consoleWatch.listUnexpectedMessages(), 'console errors and warnings').toEqual([]);
   },
 
   async device({page}, provide) {

@@ -4,9 +4,9 @@ import {createSimulatedDevice} from '../../device/createSimulatedDevice';
 import {createSqlEngine} from '../../device/createSqlEngine';
 import {createIndexedDbStorage} from './createIndexedDbStorage';
 import {createPreviewServices} from './createPreviewServices';
-import {getObjectUrl} from './getObjectUrl';
+import {getObjectUrl} from '../getObjectUrl';
 import {installSimulatedClock} from './installSimulatedClock';
-import {showFileDialog} from './showFileDialog';
+import {showFileDialog} from '../showFileDialog';
 
 const FIX_INTERVAL_MS = 1000;
 const MISSING_FILE_URI = 'data:,';
@@ -84,6 +84,15 @@ export async function createBrowserDevice({serverUrl, stateChanges}) {
   }
 
   const services = device.launch();
-  const browserControls = {...startHardwareTimers(device, setTimeMs), kill, setTimeMs};
-  return {services, device: {...device, ...browserControls, getTimeMs: () => Date.now()}};
+  const browserControls = {
+    ...startHardwareTimers(device, setTimeMs),
+    kill,
+    erase: storage.erase,
+    getTimeMs: () => Date.now(),
+    setTimeMs(timeMs) {
+      setTimeMs(timeMs);
+      device.notifyListeners();
+    },
+  };
+  return {services, device: {...device, ...browserControls}};
 }

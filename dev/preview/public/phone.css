@@ -61,7 +61,7 @@ textarea {
   position: fixed;
   z-index: 10000;
   pointer-events: none;
-  backdrop-filter: blur(12px) grayscale(1) invert(1) contrast(200);
+  backdrop-filter: grayscale(1) brightness(0.7) invert(1) contrast(200);
 }
 .clock,
 .indicators {

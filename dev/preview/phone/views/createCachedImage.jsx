@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {getObjectUrl} from '../getObjectUrl';
+import {getObjectUrl} from '../../getObjectUrl';
 import {FillImage} from './FillImage';
 
 /** Creates a `CachedImage` that keeps each download in the device's storage. */

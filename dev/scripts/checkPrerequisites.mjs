@@ -1,0 +1,4 @@
+import {checkPrerequisites} from './prerequisites.mjs';
+import {runScript} from './SetupError.mjs';
+
+await runScript(checkPrerequisites);
