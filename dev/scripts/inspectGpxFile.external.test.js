@@ -21,17 +21,22 @@ it.each(expectations)('reads %s as the reference parsers do', async (fileName, e
   expect(Math.abs(report.distanceM - distanceM)).toBeLessThanOrEqual(0.002 * distanceM);
 });
 
-it.each(trackExpectations)('exports %s as schema-valid GPX with the same points', async fileName => {
-  const {name, points} = await readGpxContent(readFileSync(getPath(fileName)), {name: fileName});
-  const waypoints = [{...points[0], timeMs: Date.UTC(2027, 0, 9), name: 'A & B', href: 'a-1.jpg'}];
+it.each(trackExpectations)(
+  'exports %s as schema-valid GPX with the same points',
+  async fileName => {
+    const {name, points} = await readGpxContent(readFileSync(getPath(fileName)), {name: fileName});
+    const waypoints = [
+      {...points[0], timeMs: Date.UTC(2027, 0, 9), name: 'A & B', href: 'a-1.jpg'},
+    ];
 
-  const document = await formatGpx({name, points, waypoints});
+    const document = await formatGpx({name, points, waypoints});
 
-  // xmllint exits with an error, which throws here, if the document violates the schema.
-  const xmllintArguments = ['--noout', '--schema', getPath('gpx-1.1.xsd'), '-'];
-  execFileSync('xmllint', xmllintArguments, {input: document, stdio: 'pipe'});
-  expect(await readGpxContent(document)).toEqual({name, points, skippedPointCount: 0});
-});
+    // xmllint exits with an error, which throws here, if the document violates the schema.
+    const xmllintArguments = ['--noout', '--schema', getPath('gpx-1.1.xsd'), '-'];
+    execFileSync('xmllint', xmllintArguments, {input: document, stdio: 'pipe'});
+    expect(await readGpxContent(document)).toEqual({name, points, skippedPointCount: 0});
+  },
+);
 
 it('finds 3 lifts and 2 descents in a real day of skiing', async () => {
   const report = await inspectGpxFile(getPath('excerpt_skiing_1.gpx'));
