@@ -2,12 +2,12 @@
 import {mkdirSync, readdirSync, rmSync} from 'node:fs';
 import path from 'node:path';
 
-import {ROOT_DIRECTORY} from '../scripts/paths.mjs';
+import {DATA_DIRECTORY, ROOT_DIRECTORY} from '../scripts/paths.mjs';
 import {buildReleaseBundle} from './buildReleaseBundle.mjs';
 import {checkAutolinking} from './checkAutolinking.mjs';
 import {runReactNativeScript} from './runTool.mjs';
 
-const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/.data/native');
+const OUTPUT_DIRECTORY = path.join(DATA_DIRECTORY, 'native');
 const LISTED_PART_COUNT = 12;
 const DEVELOPMENT_SOURCE_PATTERN =
   /^(dev|e2e|benchmarks)\/|^src\/.*\.test\.jsx?$|^node_modules\/(react-native-web|react-dom|maplibre-gl|sql\.js)\//;

@@ -31,8 +31,10 @@
 
 /**
  * SQL must run on the SQLite 3.9 of Android 7: no UPSERT, window functions or JSON functions, and
- * at most 999 parameters per statement. Parameters are strings, numbers or null. Android binds the
- * parameters of a SELECT as text. Foreign keys are enforced.
+ * at most 999 parameters per statement. A `sql` string holds one statement, and a result row at most
+ * 2 MB. Parameters are strings, numbers or null. Unless a statement starts with INSERT, UPDATE or
+ * DELETE, Android binds a number as text and null as ''. iOS binds every number as REAL. Foreign
+ * keys are enforced.
  *
  * @typedef {object} Database
  * @property {(sql: string, params?: Array) => Promise<object[]>} executeQuery
@@ -47,6 +49,7 @@
 
 /**
  * Paths are absolute, with no scheme and no percent-encoding. A write needs its parent directory.
+ * A copy, a move and a download replace their target.
  *
  * @typedef {object} Files
  * @property {string} documentsDirectory Its location can change between launches.
@@ -96,11 +99,12 @@
  * @property {number|null} altM Above sea level.
  * @property {number} accuracyM
  * @property {number|null} altAccuracyM
- * @property {number|null} speedMps
+ * @property {number|null} speedMps Android cannot tell a standstill from an unknown speed.
  */
 
 /**
  * Supports one watch at a time, at about 1 Hz. App code uses `services.locationWatch`.
+ * `unavailable` means that location is off; fixes follow once it is on again.
  *
  * @typedef {object} Location
  * @property {(onFix: (fix: LocationFix) => void,
@@ -136,7 +140,7 @@
  * @typedef {object} OrientationSample
  * @property {number} timestampMs
  * @property {Vector} up Gravity without the user's acceleration.
- * @property {Vector} magneticFieldUt Calibrated.
+ * @property {Vector} magneticFieldUt Calibrated. iOS reports (0, 0, 0) while it is uncalibrated.
  * @property {'unreliable'|'low'|'medium'|'high'|null} calibrationLevel
  * @property {number|null} headingAccuracyDeg The platform's own estimate.
  *
@@ -153,7 +157,7 @@
  * @typedef {object} ExternalFile A file that another app holds.
  * @property {string|null} name Null when the provider gives none.
  * @property {number|null} sizeBytes Null when the provider gives none.
- * @property {(targetPath: string) => Promise<void>} copyTo
+ * @property {(targetPath: string) => Promise<void>} copyTo Works once.
  *
  * @typedef {object} DocumentPicker
  * @property {() => Promise<ExternalFile|null>} pickFile Null when the user cancels.
@@ -162,7 +166,8 @@
 
 /**
  * Attachments must be in `cachesDirectory` and have ASCII names without spaces. Each call also
- * resolves when the user cancels.
+ * resolves when the user cancels, and can resolve before the receiving app has read the files.
+ * Android's `composeEmail` opens the system's chooser and never returns `noAccount`.
  *
  * @typedef {object} Share
  * @property {(mail: {subject: string, body: string, paths: string[]}) => Promise<'opened'|'noAccount'>} composeEmail
@@ -188,6 +193,7 @@
  * @property {React.ComponentType<{uri: string, onError?: () => void, style: object}>} CachedImage
  *   Cropped to fill, and cached on disk by URI.
  * @property {React.ComponentType<{style: object}>} BlurView A dark blur of what lies behind it.
+ *   Transparent on Android.
  */
 
 export {};
