@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
+  '@maplibre/maplibre-react-native',
   '@reduxjs/toolkit',
   '@exodus/bytes',
   'encoding-sniffer',
