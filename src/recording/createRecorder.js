@@ -20,6 +20,9 @@ import {createTaskQueue} from './createTaskQueue';
  * @property {boolean} isStorageFailing Points are waiting in memory for a write to succeed.
  */
 
+/** A recording with fewer points is not worth keeping. */
+export const MIN_RECORDED_POINT_COUNT = 2;
+
 const NO_POINTS = [];
 
 /**

@@ -2,11 +2,10 @@ import {createSlice} from '@reduxjs/toolkit';
 import {purgeStagedPhotos} from '../data/photoStorage';
 import {findRunOfTrack, getDayPart} from '../domain/tracks/nameSuggestion';
 import {normalizeTrackName} from '../domain/tracks/trackName';
+import {MIN_RECORDED_POINT_COUNT} from '../recording/createRecorder';
 import {selectRunSummaries} from './catalogSlice';
 import {checkPermissions} from './permissionsSlice';
 import {deleteTrack, loadTracks} from './tracksSlice';
-
-const MIN_POINT_COUNT = 2;
 
 const initialState = {
   // The fields of the recorder's snapshot
@@ -106,7 +105,7 @@ export function stopRecording() {
   return async (dispatch, getState, services) => {
     await services.recorder.pause();
     const track = selectOpenTrack(getState());
-    if (track === null || track.pointCount < MIN_POINT_COUNT) {
+    if (track === null || track.pointCount < MIN_RECORDED_POINT_COUNT) {
       return null;
     }
     const name = suggestName(getState(), services, track);

@@ -4,6 +4,8 @@ import {computeDistanceM} from '../geo/distance';
 const MAX_FIX_ACCURACY_M = 50;
 
 const MAX_SPEED_MPS = 45;
+// A longer gap between two fixes is a wrong timestamp, or not part of the same outing.
+const MAX_RECEPTION_GAP_S = 4 * 3600;
 const MAX_VERTICAL_SPEED_MPS = 15;
 const ALTITUDE_TOLERANCE_M = 20;
 // This many rejected fixes that agree with each other show that the reference was wrong.
@@ -19,7 +21,11 @@ export function isUsableFix(fix) {
 function isReachable(previous, fix) {
   const elapsedS = (fix.timestampMs - previous.timestampMs) / 1000;
   const maxDistanceM = MAX_SPEED_MPS * elapsedS + previous.accuracyM + fix.accuracyM;
-  return elapsedS > 0 && computeDistanceM(previous, fix) <= maxDistanceM;
+  return (
+    elapsedS > 0 &&
+    elapsedS <= MAX_RECEPTION_GAP_S &&
+    computeDistanceM(previous, fix) <= maxDistanceM
+  );
 }
 
 function isAltitudePlausible(previous, fix) {

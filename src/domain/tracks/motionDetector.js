@@ -1,9 +1,11 @@
+import {clamp} from '../clamp';
 import {computeDistanceM} from '../geo/distance';
 import {computeSmoothingWeight} from './smoothing';
 
 const SPEED_SMOOTHING_S = 3;
-// A larger decrease than this is braking, and is followed without smoothing.
-const MAX_SPEED_NOISE_MPS = 0.6;
+// A change of speed beyond these limits is not noise, and is followed without smoothing.
+const MAX_NOISE_DECREASE_MPS = 0.6;
+const MAX_NOISE_INCREASE_MPS = 1.5;
 const START_SPEED_MPS = 0.35;
 const STOP_SPEED_MPS = 0.25;
 const DISPLACEMENT_WINDOW_MS = 30_000;
@@ -39,7 +41,11 @@ export function createMotionDetector() {
     const reportedSpeedMps = fix.speedMps ?? 0;
     const weight = computeSmoothingWeight(elapsedS, SPEED_SMOOTHING_S);
     smoothedSpeedMps += weight * (reportedSpeedMps - smoothedSpeedMps);
-    smoothedSpeedMps = Math.min(smoothedSpeedMps, reportedSpeedMps + MAX_SPEED_NOISE_MPS);
+    smoothedSpeedMps = clamp(
+      smoothedSpeedMps,
+      reportedSpeedMps - MAX_NOISE_INCREASE_MPS,
+      reportedSpeedMps + MAX_NOISE_DECREASE_MPS,
+    );
     isMovingBySpeed = smoothedSpeedMps >= (isMovingBySpeed ? STOP_SPEED_MPS : START_SPEED_MPS);
 
     const speedMps = isMovingBySpeed ? smoothedSpeedMps : measureDisplacementSpeedMps(fix);

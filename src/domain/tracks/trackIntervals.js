@@ -9,6 +9,7 @@ import {MIN_MOVING_SPEED_MPS, SPEED_INTERVAL_MS} from './trackStats';
  * @property {number} speedMps Net displacement over time.
  * @property {boolean} isMoving
  * @property {number} climbM Negative downhill, and 0 if an altitude is missing.
+ * @property {number|null} startAltM
  * @property {number|null} endAltM
  */
 
@@ -24,6 +25,7 @@ function createInterval(points, startIndex, endIndex) {
     speedMps,
     isMoving: speedMps >= MIN_MOVING_SPEED_MPS,
     climbM: start.altM === null || end.altM === null ? 0 : end.altM - start.altM,
+    startAltM: start.altM,
     endAltM: end.altM,
   };
 }
@@ -70,40 +72,35 @@ export function sumField(items, fieldName) {
  * `minReversalM`. Returns the groups of intervals between them.
  */
 export function splitAtReversals(intervals, minReversalM) {
-  const legs = [];
-  let legStart = 0;
-  let lowest = null;
-  let highest = null;
-  let direction = 0;
+  const splitIndexes = [0];
+  let lowest = {altM: Infinity};
+  let highest = {altM: -Infinity};
+  let direction = null;
 
-  function endLeg(extremeIndex, newDirection, index) {
-    legs.push(intervals.slice(legStart, extremeIndex + 1));
-    legStart = extremeIndex + 1;
-    direction = newDirection;
-    lowest = index;
-    highest = index;
-  }
-
-  intervals.forEach(({endAltM}, index) => {
-    if (endAltM === null) {
+  function visitAltitude(altM, splitIndex) {
+    if (altM === null) {
       return;
     }
-    if (lowest === null || endAltM < intervals[lowest].endAltM) {
-      lowest = index;
+    if (altM < lowest.altM) {
+      lowest = {altM, splitIndex};
     }
-    if (highest === null || endAltM > intervals[highest].endAltM) {
-      highest = index;
+    if (altM > highest.altM) {
+      highest = {altM, splitIndex};
     }
-    const isClimbing = endAltM - intervals[lowest].endAltM >= minReversalM;
-    const isDropping = intervals[highest].endAltM - endAltM >= minReversalM;
-    if (direction === 0 && (isClimbing || isDropping)) {
-      // The first leg starts with the track, so its first interval is not cut off.
-      direction = isClimbing ? 1 : -1;
-    } else if (direction === -1 && isClimbing) {
-      endLeg(lowest, 1, index);
-    } else if (direction === 1 && isDropping) {
-      endLeg(highest, -1, index);
+    if (direction !== 'up' && altM - lowest.altM >= minReversalM) {
+      splitIndexes.push(lowest.splitIndex);
+      direction = 'up';
+      highest = {altM, splitIndex};
+    } else if (direction !== 'down' && highest.altM - altM >= minReversalM) {
+      splitIndexes.push(highest.splitIndex);
+      direction = 'down';
+      lowest = {altM, splitIndex};
     }
+  }
+
+  intervals.forEach(({startAltM, endAltM}, index) => {
+    visitAltitude(startAltM, index);
+    visitAltitude(endAltM, index + 1);
   });
-  return [...legs, intervals.slice(legStart)];
+  return splitIndexes.map((start, index) => intervals.slice(start, splitIndexes[index + 1]));
 }

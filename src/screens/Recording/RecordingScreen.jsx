@@ -19,6 +19,9 @@ import {StopSheets} from './StopSheets';
 import {useGpsSignal} from './useGpsSignal';
 import {useStopFlow} from './useStopFlow';
 
+const ESTIMATED_TOP_HEIGHT = 84;
+const ESTIMATED_PANEL_HEIGHT = 300;
+
 export function RecordingScreen({navigation}) {
   const openTrack = useSelector(selectOpenTrack);
   const points = useLiveTrackPoints();
@@ -43,8 +46,8 @@ function RecordingView({track, points, onMinimize}) {
   const photos = useTrackPhotos(track.id);
   const signal = useGpsSignal();
   const stopFlow = useStopFlow(track);
-  const [topHeight, handleTopLayout] = useMeasuredHeight();
-  const [bottomHeight, handleBottomLayout] = useMeasuredHeight();
+  const [topHeight, handleTopLayout] = useMeasuredHeight(ESTIMATED_TOP_HEIGHT);
+  const [bottomHeight, handleBottomLayout] = useMeasuredHeight(ESTIMATED_PANEL_HEIGHT);
 
   return (
     <View style={styles.screen}>
