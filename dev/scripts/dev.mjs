@@ -34,35 +34,45 @@ async function reservePort(variableName) {
   return port;
 }
 
+/** Imports `region` if the database is empty or REGION names another. Returns the loaded id. */
+async function loadRegion(group, region) {
+  const loadedRegionId = await prepareDatabase(group, DATABASE_URL);
+  if (REGION ? loadedRegionId === REGION : loadedRegionId !== '') {
+    return loadedRegionId;
+  }
+  await importRegion(group, DATABASE_URL, region);
+  return region.id;
+}
+
 async function startServers(group) {
   checkPrerequisites();
+  const region = locateRegion(REGION || SAMPLE_REGION_ID, REGION_DATA_DIRECTORY);
   const apiPort = await reservePort('API_PORT');
   const metroPort = await reservePort('METRO_PORT');
   const previewPort = await reservePort('PREVIEW_PORT');
-  const region = locateRegion(REGION || SAMPLE_REGION_ID, REGION_DATA_DIRECTORY);
-
-  console.log('Preparing the database');
-  const loadedRegionId = await prepareDatabase(group, DATABASE_URL);
-  const isRegionLoaded = REGION ? loadedRegionId === REGION : loadedRegionId !== '';
 
   async function serveApi() {
-    if (!isRegionLoaded) {
-      await importRegion(group, DATABASE_URL, region);
-    }
-    console.log('Starting the API and building the preview');
+    const regionId = await loadRegion(group, region);
+    console.log(`Starting the API on the region "${regionId}" and building the preview`);
     const host = API_HOST || undefined;
     return startApi(group, {host, port: apiPort, previewPort, databaseUrl: DATABASE_URL});
   }
 
   async function servePreview() {
     const server = await startPreview(group, previewPort);
-    // The developer can fix a build error while the servers run.
-    await buildPreviewBundle(formatLocalUrl(previewPort)).catch(error =>
-      console.error(error.message),
-    );
+    try {
+      await buildPreviewBundle(formatLocalUrl(previewPort));
+    } catch (error) {
+      if (!(error instanceof SetupError)) {
+        throw error;
+      }
+      // The developer can fix a build error while the servers run.
+      console.error(error.message);
+    }
     return server;
   }
 
+  console.log('Preparing the database');
   const servers = await Promise.all([
     serveApi(),
     servePreview(),
@@ -71,7 +81,7 @@ async function startServers(group) {
   const apiUrl = formatLocalUrl(apiPort);
   const previewQuery = apiPort === DEFAULT_PORTS.API_PORT ? '' : `/?api=${apiUrl}`;
   console.log(`
-Kufe is running on the region "${isRegionLoaded ? loadedRegionId : region.id}". Ctrl-C stops it.
+Kufe is running. Ctrl-C stops it.
 
   Browser preview   ${formatLocalUrl(previewPort)}${previewQuery}
   API               ${apiUrl}${API_HOST ? ` (listening on ${API_HOST})` : ''}
