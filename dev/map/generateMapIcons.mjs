@@ -10,7 +10,11 @@ const OUTLINE = 'stroke="white" stroke-width="2" stroke-linejoin="round" paint-o
 
 // Each icon's size in points, and its shapes around the origin.
 const ICONS = {
-  arrow: [10, `<path d="M-1.2-2.4 1.4 0-1.2 2.4" ${WHITE_STROKE} stroke-width="1.6"/>`],
+  arrow: [
+    16,
+    `<circle r="6.6" fill="#FF542E" stroke="white" stroke-width="1.5"/>
+    <path d="M-1.1-2.8 1.8 0-1.1 2.8" ${WHITE_STROKE} stroke-width="1.8"/>`,
+  ],
   clearance: [20, ''],
   cone: [
     160,

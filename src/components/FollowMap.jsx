@@ -1,6 +1,7 @@
 import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Scan from 'lucide-react-native/icons/scan';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFollowFocus} from '../hooks/useFollowFocus';
 import {useHeading} from '../hooks/useHeading';
@@ -10,6 +11,12 @@ import {TopoMap} from './TopoMap';
 
 // Finer steps would redraw the map for every tremor of the hand.
 const HEADING_STEP_DEG = 3;
+
+/** Keeps its identity while the user stands still, so that the map does not redraw. */
+function useStablePosition(fix) {
+  const {lat, lon, accuracyM} = fix ?? {};
+  return useMemo(() => (lat === undefined ? null : {lat, lon, accuracyM}), [lat, lon, accuracyM]);
+}
 
 /**
  * A TopoMap with the user's position and heading. The camera follows the user until they pan.
@@ -35,9 +42,10 @@ export function FollowMap({
   const headingDeg = heading.isReliable
     ? Math.round(heading.headingDeg / HEADING_STEP_DEG) * HEADING_STEP_DEG
     : null;
-  const positionOverlays = usePositionOverlays({fix, headingDeg, isStale});
+  const position = useStablePosition(fix);
+  const positionOverlays = usePositionOverlays({fix: position, headingDeg, isStale});
   const {focus, isFollowing, startFollowing, stopFollowing, showOverview} = useFollowFocus({
-    position: fix,
+    position,
     bounds,
     isFar,
   });

@@ -10,6 +10,7 @@ import {selectRegion} from '../store/catalogSlice';
 import {selectTilesetVersion} from '../store/offlineSlice';
 import {createStyleHook} from '../theme';
 import {MapAttribution} from './MapAttribution';
+import {StatusBarFade} from './StatusBarFade';
 
 const ZOOM_RANGE = {min: 3, max: 18};
 const ALPS_BOUNDS = [5.5, 44, 16, 48.5];
@@ -80,6 +81,7 @@ export function TopoMap({
         onPan={handlePan}
         onPress={onPress}
       />
+      {insets.top ? <StatusBarFade color={colors.snow} /> : null}
       <View style={[styles.footer, {bottom: insets.bottom ?? 0}]}>
         <MapAttribution credits={region?.attribution ?? []} />
         <View style={styles.controls}>{controls}</View>

@@ -15,7 +15,7 @@ export const BACKWARD = -1;
 // An offset up to this is ordinary GPS or map error, and counts only as a tie-breaker.
 const MIN_OFFSET_TOLERANCE_M = 18;
 const TIE_BREAKER_WEIGHT = 0.02;
-const REVERSAL_COST = 40;
+const REVERSAL_COST = 80;
 // A shortcut or a lift costs at most this, so that the match recovers after one.
 const MAX_JUMP_COST = 150;
 const JUMP_LENGTH_WEIGHT = 0.001;

@@ -7,6 +7,7 @@ const METRES_PER_DEGREE = toRadians(EARTH_RADIUS_M);
 /**
  * @typedef {object} RouteProjection
  * @property {number} index The vertex at which the edge starts.
+ * @property {boolean} isPerpendicular False if the nearest point is an end of the edge.
  * @property {number} alongM
  * @property {number} offsetM The distance from the position to the edge.
  * @property {number|null} altM The route's altitude there.
@@ -23,6 +24,7 @@ function projectOntoEdge(vertices, index, position, metresPerLonDegree) {
   const fraction = squaredLength > 0 ? clamp((x * edgeX + y * edgeY) / squaredLength, 0, 1) : 0;
   return {
     index,
+    isPerpendicular: fraction > 0 && fraction < 1,
     alongM: from.alongM + fraction * (to.alongM - from.alongM),
     offsetM: Math.hypot(x - fraction * edgeX, y - fraction * edgeY),
     altM: from.altM === null ? null : from.altM + fraction * (to.altM - from.altM),
@@ -57,11 +59,10 @@ export function projectOntoRoute({vertices, blocks}, position, radiusM) {
       neighbor !== undefined &&
       Math.abs(neighbor.index - projection.index) === 1 &&
       neighbor.offsetM < projection.offsetM;
-    return (
-      projection.offsetM <= radiusM &&
-      !isBeatenBy(projections[order - 1]) &&
-      !isBeatenBy(projections[order + 1])
-    );
+    const isLocalMinimum =
+      projection.isPerpendicular ||
+      !(isBeatenBy(projections[order - 1]) || isBeatenBy(projections[order + 1]));
+    return isLocalMinimum && projection.offsetM <= radiusM;
   });
   const offsetM = projections.reduce((minM, edge) => Math.min(minM, edge.offsetM), nearestBlockM);
   return {offsetM, candidates};

@@ -28,6 +28,8 @@ export function createCasedLineLayers(id, {color, casingSlot, lineSlot}, colors)
 /** Builds the overlay of markers from `{kind, position}` entries. `kind` names the icon. */
 export function createEndMarkerOverlay(id, markers, startColor, colors) {
   const color = ['case', matchProperty('kind', ['top', 'start']), startColor, colors.marker];
+  // From far out, the top would hide the short line and the trailhead.
+  const filter = ['any', ['!=', ['get', 'kind'], 'top'], ['>=', ['zoom'], 11]];
   const distinctMarkers = markers.filter(({position}, index) =>
     markers
       .slice(0, index)
@@ -39,8 +41,8 @@ export function createEndMarkerOverlay(id, markers, startColor, colors) {
       distinctMarkers.map(({kind, position}) => createPointFeature(position, {kind})),
     ),
     layers: [
-      ...createDiscLayers(id, {beforeId: SLOTS.marker, radius: 11, color}, colors),
-      createIconLayer(`${id}-icon`, SLOTS.marker, {'icon-image': ['get', 'kind']}),
+      ...createDiscLayers(id, {beforeId: SLOTS.marker, filter, radius: 11, color}, colors),
+      {...createIconLayer(`${id}-icon`, SLOTS.marker, {'icon-image': ['get', 'kind']}), filter},
     ],
   };
 }
@@ -58,11 +60,13 @@ export function createRouteLineOverlay(points, colors) {
       {
         ...createIconLayer('route-arrows', SLOTS.route, {
           'icon-image': 'arrow',
-          'icon-size': interpolateByZoom([12, 0.6], [16, 1]),
+          'icon-size': interpolateByZoom([13, 0.8], [16, 1.1]),
           'symbol-placement': 'line',
-          'symbol-spacing': 56,
+          'symbol-spacing': 110,
+          'icon-allow-overlap': false,
+          'icon-padding': 12,
         }),
-        minzoom: 12,
+        minzoom: 12.5,
       },
     ],
   };

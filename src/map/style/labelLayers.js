@@ -93,7 +93,7 @@ export function createLabelLayers(colors) {
         'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
         'text-radial-offset': 1,
         'text-max-width': 8,
-        'text-padding': 6,
+        'text-padding': 14,
         'icon-optional': true,
       },
     }),

@@ -52,7 +52,7 @@ export function createTerrainLayers(colors) {
         'hillshade-highlight-color': colors.hillshadeHighlight,
         'hillshade-accent-color': colors.hillshadeAccent,
         'hillshade-illumination-direction': 315,
-        'hillshade-exaggeration': interpolateByZoom([8, 0.38], [12, 0.3], [16, 0.2]),
+        'hillshade-exaggeration': interpolateByZoom([8, 0.36], [12, 0.33], [16, 0.3]),
       },
     },
     createContourLayer('contour', ['!', IS_INDEX_CONTOUR], {
