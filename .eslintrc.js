@@ -83,7 +83,7 @@ module.exports = {
       files: ['dev/**', 'e2e/**', 'benchmarks/**', '*.config.js', ...TEST_FILES],
       env: {node: true, browser: true},
     },
-    {files: ['dev/testing/**'], env: {jest: true}},
+    {files: ['dev/testing/**', ...TEST_FILES], env: {jest: true}},
     {
       files: ['src/**/*.{js,jsx}'],
       excludedFiles: TEST_FILES,

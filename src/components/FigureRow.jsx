@@ -25,7 +25,7 @@ export function FigureRow({figures, isSmall = false}) {
             aria-label={`${caption}: ${value}`}
             style={styles.figure}
           >
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant={isNarrow ? 'tiny' : 'caption'} color="textSecondary">
               {caption}
             </AppText>
             <AppText variant={isSmall || isNarrow ? 'figureSmall' : 'figure'} numberOfLines={1}>

@@ -11,7 +11,13 @@ export function ScreenTitle({title, children}) {
   const isNarrow = useIsNarrowWindow();
   return (
     <View style={[styles.row, {marginTop: insets.top}]}>
-      <AppText role="heading" variant={isNarrow ? 'heading' : 'title'} style={styles.title}>
+      <AppText
+        role="heading"
+        variant={isNarrow ? 'heading' : 'title'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.title}
+      >
         {title}
       </AppText>
       {children}
@@ -28,5 +34,5 @@ const useStyles = createStyleHook(({spacing}) => ({
     paddingHorizontal: spacing.page,
     paddingVertical: spacing.sm,
   },
-  title: {flex: 1},
+  title: {flex: 1, minWidth: 0},
 }));

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {RunPicture} from '../../components/RunPicture';
 import {useServices} from '../../services/ServicesContext';
@@ -15,16 +15,16 @@ export function PictureCarousel({run}) {
 
   return (
     <View style={styles.frame}>
-      <views.Pager style={styles.fill} onIndexChange={setPageIndex}>
+      <views.Pager style={StyleSheet.absoluteFill} onIndexChange={setPageIndex}>
         {run.imageUrls.map((imageUrl, index) => (
           <View
             key={imageUrl}
             accessible
             role="img"
             aria-label={t('runs.picture', {number: index + 1, total: run.imageUrls.length})}
-            style={styles.fill}
+            style={styles.page}
           >
-            <RunPicture imageUrl={imageUrl} iconSize={72} style={styles.fill} />
+            <RunPicture imageUrl={imageUrl} iconSize={72} style={StyleSheet.absoluteFill} />
           </View>
         ))}
       </views.Pager>
@@ -46,7 +46,7 @@ export function PictureCarousel({run}) {
 
 const useStyles = createStyleHook(({colors, radii, spacing}) => ({
   frame: {aspectRatio: 7 / 6},
-  fill: {width: '100%', height: '100%'},
+  page: {width: '100%', height: '100%'},
   overlay: {
     position: 'absolute',
     left: spacing.lg,

@@ -83,7 +83,7 @@ export function RunDetailScreen({route}) {
           icon={MapIcon}
           variant="secondary"
           size="small"
-          style={!isNarrow && styles.grow}
+          style={isNarrow ? null : styles.grow}
           onPress={() => navigation.popTo(ROUTES.tabs, {screen: ROUTES.map, params: {runId}})}
         />
         <SaveOfflineButton run={summary} />

@@ -47,7 +47,6 @@ const useStyles = createStyleHook(({spacing, touchTargets}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginBottom: -spacing.sm,
     paddingHorizontal: spacing.xs,
   },
   text: {flex: 1},

@@ -17,6 +17,7 @@ export function SortBar({sort, runCount, location}) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const isSample = useSelector(state => selectRegion(state).isSample);
+  const unavailableSort = location.fix ? null : 'distance';
 
   return (
     <View style={styles.container}>
@@ -28,7 +29,7 @@ export function SortBar({sort, runCount, location}) {
               role="radio"
               label={t(`runs.sort.${option}`)}
               isSelected={option === sort}
-              isDisabled={option === 'distance' && !location.fix}
+              isDisabled={option === unavailableSort}
               onPress={() => dispatch(updateSettings({sort: option}))}
             />
           ))}
@@ -64,7 +65,8 @@ const useStyles = createStyleHook(({spacing}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    padding: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 2,
   },
   sampleText: {flex: 1},
 }));

@@ -42,7 +42,7 @@ export function Pager({initialIndex = 0, onIndexChange, style, children}) {
 
 const styles = StyleSheet.create({
   scrollView: {scrollSnapType: 'x mandatory'},
-  content: {width: '100%'},
+  content: {width: '100%', height: '100%'},
   page: {width: '100%', scrollSnapAlign: 'start', scrollSnapStop: 'always'},
   // The phone's pager stretches each page's root view to its own size.
   pageContent: {position: 'absolute', inset: 0, display: 'grid'},

@@ -1,0 +1,82 @@
+import {expect, test} from '../support/fixtures';
+
+const MORNING = '2027-01-10T10:20:00+01:00';
+const EVENING = '2027-01-10T18:00:00+01:00';
+const IN_FIRNAU = {permissions: {location: 'granted'}, position: {lat: 47.158, lon: 11.38}};
+
+const getButton = (page, name) => page.getByRole('button', {name, exact: true});
+const scrollToCenter = locator => locator.evaluate(node => node.scrollIntoView({block: 'center'}));
+
+test('first launch', async ({app, page, capture}) => {
+  await app.open({isNoticeAcknowledged: false});
+  await capture('notice');
+
+  await getButton(page, app.t('common.ok')).click();
+  await expect(page.getByTestId('run-row').first()).toBeVisible();
+  await capture('runs-without-location');
+
+  await getButton(page, app.t('runs.distanceHint.noPermission')).click();
+  await capture('runs-location-sheet');
+});
+
+test('runs without a catalog', async ({app, capture}) => {
+  await app.open({isConnected: false});
+  await capture('runs-offline');
+
+  await app.relaunch({isConnected: true, serverMode: 'timeout'});
+  await capture('runs-loading');
+});
+
+test('runs', async ({app, page, capture}) => {
+  await app.open(IN_FIRNAU);
+  await page.getByRole('radio', {name: app.t('runs.sort.distance')}).click();
+  await capture('runs');
+
+  await page.getByRole('searchbox').fill('Davos');
+  await expect(page.getByText(app.t('runs.noSearchMatch', {query: 'Davos'}))).toBeVisible();
+  await capture('runs-no-match');
+
+  await getButton(page, app.t('runs.clearSearch')).click();
+  await getButton(page, app.t('runs.filters.title')).click();
+  await page.getByRole('checkbox', {name: app.t('common.difficulty.easy')}).click();
+  await page.getByRole('checkbox', {name: app.t('runs.filters.isFloodlit')}).click();
+  await capture('runs-filters');
+
+  await page.getByRole('checkbox', {name: app.t('runs.filters.isFavorite')}).click();
+  await getButton(page, app.t('runs.filters.showRuns', {count: 0})).click();
+  await capture('runs-no-filter-match');
+});
+
+test('run detail', async ({app, page, capture}) => {
+  await app.open({time: MORNING});
+  await app.openRun('Firnauer Alm');
+  await getButton(page, app.t('runs.addFavorite')).click();
+  await capture('run-detail');
+
+  await scrollToCenter(page.getByText(app.t('runs.sunlight.title')));
+  await page.getByRole('img', {name: app.t('common.profile.title')}).click();
+  await capture('run-detail-profile');
+
+  await scrollToCenter(page.getByText(app.t('runs.about')));
+  await capture('run-detail-facts');
+});
+
+test('run detail offline in the evening', async ({app, device, page, capture}) => {
+  await app.open({time: EVENING});
+  await expect(page.getByTestId('run-row').first()).toBeVisible();
+  await device.setConnected(false);
+  await app.openRun('Weißlahn');
+
+  await getButton(page, app.t('runs.directions')).click();
+  await capture('run-detail-offline');
+});
+
+test('settings', async ({app, page, capture}) => {
+  await app.open();
+  await expect(page.getByTestId('run-row').first()).toBeVisible();
+  await getButton(page, app.t('settings.title')).click();
+  await capture('settings');
+
+  await scrollToCenter(page.getByText(app.t('settings.privacy')));
+  await capture('settings-credits');
+});
