@@ -1,9 +1,9 @@
 import {readFileSync, statSync} from 'node:fs';
-import {SourceMap, createRequire} from 'node:module';
+import {SourceMap} from 'node:module';
 import path from 'node:path';
 
 import {ROOT_DIRECTORY} from '../scripts/paths.mjs';
-import {REACT_NATIVE_DIRECTORY, runReactNativeScript, runTool} from './runTool.mjs';
+import {runReactNativeScript, runTool} from './runTool.mjs';
 
 const HERMESC_PATHS = {
   darwin: 'osx-bin/hermesc',
@@ -11,12 +11,8 @@ const HERMESC_PATHS = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-/** The compiler that React Native's own release builds use. */
-function getHermescPath() {
-  const require = createRequire(path.join(REACT_NATIVE_DIRECTORY, 'package.json'));
-  const packageDirectory = path.dirname(require.resolve('hermes-compiler/package.json'));
-  return path.join(packageDirectory, 'hermesc', HERMESC_PATHS[process.platform]);
-}
+// The compiler that React Native installs for its own release builds.
+const HERMESC_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules/hermes-compiler/hermesc');
 
 function getRelativePath(sourcePath) {
   return path
@@ -60,7 +56,8 @@ export async function buildReleaseBundle(platform, outputDirectory) {
   ]);
   // -output-source-map moves the debug information out of the bytecode, as in a release build.
   const hermescOptions = ['-O', '-w', '-emit-binary', '-output-source-map'];
-  await runTool(getHermescPath(), [...hermescOptions, '-out', bytecodePath, bundlePath]);
+  const hermescPath = path.join(HERMESC_DIRECTORY, HERMESC_PATHS[process.platform]);
+  await runTool(hermescPath, [...hermescOptions, '-out', bytecodePath, bundlePath]);
 
   const sourceMapPayload = JSON.parse(readFileSync(sourceMapPath));
   return {

@@ -8,7 +8,7 @@ import {ROOT_DIRECTORY} from '../scripts/paths.mjs';
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 const require = createRequire(import.meta.url);
 
-export const REACT_NATIVE_DIRECTORY = path.dirname(require.resolve('react-native/package.json'));
+const REACT_NATIVE_DIRECTORY = path.dirname(require.resolve('react-native/package.json'));
 
 /** Resolves with `{stdout, stderr}`. A non-zero exit code rejects with the tool's stderr. */
 export function runTool(executablePath, args) {
