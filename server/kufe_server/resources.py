@@ -5,13 +5,14 @@ from typing import Annotated
 from fastapi import Depends, Request
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kufe_server.caches import DocumentCache, TileCache
 from kufe_server.config import Settings
 from kufe_server.database import Database
+from kufe_server.document_cache import DocumentCache
 from kufe_server.models.region import RegionRecord
 from kufe_server.repositories.catalog import list_peaks, list_runs
 from kufe_server.schemas.catalog import Catalog, build_catalog
 from kufe_server.schemas.peaks import PeakList, build_peak_list
+from kufe_server.tile_cache import TileCache
 
 
 async def load_catalog(session: AsyncSession, region: RegionRecord) -> Catalog:

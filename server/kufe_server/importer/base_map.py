@@ -71,6 +71,11 @@ class BaseMap:
             ) from error
         return tile
 
+    def has_detail(self, bounds: Bounds) -> bool:
+        """Return whether any tile of the highest zoom level inside `bounds` has a layer."""
+        addresses = iterate_tiles(bounds, MAX_VECTOR_ZOOM)
+        return any(self.read_tile(address).layers for address in addresses)
+
     def read_features(
         self, layer_name: str, bounds: Bounds, z: int = MAX_VECTOR_ZOOM
     ) -> list[MapFeature]:

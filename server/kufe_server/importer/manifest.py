@@ -20,6 +20,8 @@ from kufe_server.importer.geodesy import Bounds
 from kufe_server.models.run import AscentType, Difficulty, SledType
 
 MAX_MERCATOR_LAT = 85
+# An import holds all tiles in memory.
+MAX_AREA_SQUARE_DEGREES = 16
 MINUTES_PER_DAY = 1440
 
 Value = TypeVar("Value")
@@ -54,6 +56,8 @@ class RegionSection(Section):
         is_lat_valid = -MAX_MERCATOR_LAT <= bounds.south < bounds.north <= MAX_MERCATOR_LAT
         if not (is_lon_valid and is_lat_valid):
             raise ValueError("expected [west, south, east, north] in degrees")
+        if (bounds.east - bounds.west) * (bounds.north - bounds.south) > MAX_AREA_SQUARE_DEGREES:
+            raise ValueError(f"a region covers at most {MAX_AREA_SQUARE_DEGREES} square degrees")
         return bounds
 
 

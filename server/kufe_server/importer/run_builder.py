@@ -10,7 +10,7 @@ import numpy as np
 
 from kufe_server.importer.base_map import BaseMap
 from kufe_server.importer.elevation_model import ElevationModel, load_elevation_model
-from kufe_server.importer.errors import RunFieldError, locate_run_errors
+from kufe_server.importer.errors import RegionError, RunFieldError, locate_run_errors
 from kufe_server.importer.estimates import (
     derive_ascent_type,
     derive_difficulty,
@@ -26,6 +26,7 @@ from kufe_server.importer.region_source import RegionSource
 from kufe_server.importer.run_profile import RunProfile, compute_run_profile, interpolate_along_line
 from kufe_server.importer.source_runs import SourceRun
 from kufe_server.models.run import RunRecord
+from kufe_server.models.tile import MAX_VECTOR_ZOOM
 
 COORDINATE_DECIMALS = 5
 HORIZON_FRACTIONS = np.array([0.1, 0.3, 0.5, 0.7, 0.9])
@@ -50,6 +51,10 @@ def build_runs(source: RegionSource, on_progress: Callable[[], None]) -> list[Bu
     import_time = datetime.now(UTC).replace(microsecond=0)
     runs = []
     with BaseMap(source.base_map_path) as base_map:
+        if not base_map.has_detail(source.manifest.region.bounds):
+            raise RegionError(
+                f"{base_map.path}: no tile of zoom {MAX_VECTOR_ZOOM} inside region.bounds"
+            )
         builder = RunBuilder(
             source.manifest, source.data_directory, elevation_model, base_map, import_time
         )

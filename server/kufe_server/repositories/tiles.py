@@ -1,25 +1,20 @@
+from collections.abc import Collection
 from typing import NamedTuple
 
-from sqlalchemy import bindparam
-from sqlmodel import select
+from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from kufe_server.models.region import RegionRecord
-from kufe_server.models.tile import TileKey, TileRecord
+from kufe_server.models.tile import TileKey
 from kufe_server.repositories.catalog import NoRegionError
 
-# One statement reads both, so a tile is never labelled with another import's version.
-_TILE_QUERY = select(
-    RegionRecord.tileset_version,
-    select(TileRecord.content)
-    .where(
-        TileRecord.kind == bindparam("kind"),
-        TileRecord.z == bindparam("z"),
-        TileRecord.x == bindparam("x"),
-        TileRecord.y == bindparam("y"),
-    )
-    .scalar_subquery(),
-)
+# One statement reads tiles and version, so no tile is labelled with another import's version.
+_TILES_QUERY = text("""
+    SELECT kind, z, x, y, region.tileset_version, tile.content
+    FROM unnest(CAST(:kind AS text[]), CAST(:z AS int[]), CAST(:x AS int[]), CAST(:y AS int[]))
+        AS requested (kind, z, x, y)
+    LEFT JOIN tile USING (kind, z, x, y)
+    CROSS JOIN (SELECT tileset_version FROM region LIMIT 1) AS region
+""")
 
 
 class VersionedTile(NamedTuple):
@@ -27,9 +22,16 @@ class VersionedTile(NamedTuple):
     content: bytes | None
 
 
-async def get_tile(session: AsyncSession, key: TileKey) -> VersionedTile:
-    """Return the current tile, whose `content` is None outside the region."""
-    row = (await session.exec(_TILE_QUERY, params=key._asdict())).one_or_none()
-    if row is None:
+async def get_tiles(
+    session: AsyncSession, keys: Collection[TileKey]
+) -> dict[TileKey, VersionedTile]:
+    """Return an entry for each of `keys`. Its `content` is None outside the region."""
+    columns = {field: [getattr(key, field) for key in keys] for field in TileKey._fields}
+    connection = await session.connection()
+    rows = (await connection.execute(_TILES_QUERY, columns)).all()
+    if not rows:
         raise NoRegionError
-    return VersionedTile(*row)
+    return {
+        TileKey(kind, z, x, y): VersionedTile(version, content)
+        for kind, z, x, y, version, content in rows
+    }

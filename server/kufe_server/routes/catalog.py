@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Request, Response
 
-from kufe_server.caches import EncodedDocument
+from kufe_server.document_cache import EncodedDocument
 from kufe_server.resources import ResourcesDependency
 from kufe_server.routes.responses import (
     CACHE_AND_REVALIDATE,

@@ -6,7 +6,7 @@ from rasterio.warp import transform_geom
 
 from kufe_server.importer.errors import RegionError
 from kufe_server.importer.region_source import load_region_source
-from tests.support.region_files import create_run_feature, write_region
+from tests.support.region_files import BOUNDS, create_run_feature, write_region
 from tests.support.terrain import locate_points
 
 TOP, MIDDLE, BOTTOM = locate_points((0, 1000), (0, 500), (0, 0)).tolist()
@@ -126,6 +126,18 @@ def test_locates_a_fault_in_the_run_file(tmp_path, features, message):
 def test_locates_a_fault_in_the_manifest(tmp_path, manifest_suffix, message):
     with pytest.raises(RegionError, match=message):
         select_runs(tmp_path, manifest_suffix=manifest_suffix)
+
+
+@pytest.mark.parametrize(
+    ("bounds", "message"),
+    [([12, 47, 11, 48], "expected .west, south"), ([0, 40, 20, 50], "at most 16 square degrees")],
+)
+def test_rejects_inverted_or_oversized_bounds(tmp_path, bounds, message):
+    path = write_region(tmp_path)
+    path.write_text(path.read_text().replace(str(list(BOUNDS)), str(bounds)))
+
+    with pytest.raises(RegionError, match=rf"field region\.bounds: .*{message}"):
+        reload_run(tmp_path)
 
 
 def test_says_where_to_obtain_a_missing_file(tmp_path):

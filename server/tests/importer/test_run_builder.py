@@ -144,7 +144,7 @@ def test_turns_a_photo_upright_and_strips_its_metadata(build_run, tmp_path):
 @pytest.mark.parametrize(
     ("options", "field"),
     [
-        ({"map_features": []}, "place"),
+        ({"map_features": [GONDOLA]}, "place"),
         ({"curated": "start = { lat = 11, lon = 47 }"}, "start"),
         ({"curated": 'photos = [{ path = "missing.jpg", credit = "CC0" }]'}, "photos"),
     ],
@@ -152,3 +152,8 @@ def test_turns_a_photo_upright_and_strips_its_metadata(build_run, tmp_path):
 def test_names_the_file_the_run_and_the_field_of_a_fault(build_run, options, field):
     with pytest.raises(RegionError, match=rf"region\.toml: run 1 \(Älplbahn\), field {field}"):
         build_run(**options)
+
+
+def test_rejects_a_base_map_that_does_not_cover_the_region(build_run):
+    with pytest.raises(RegionError, match=r"base-map\.mbtiles: no tile of zoom 14"):
+        build_run('place = "Füssen"', map_features=[])

@@ -1,3 +1,5 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 
 from tests.support.databases import publish_content
@@ -41,6 +43,15 @@ def test_does_not_serve_a_cached_tile_for_a_new_import(client, database_url, que
     publish_content(database_url, create_content(tileset_version="v2"))
 
     assert client.get(f"/tiles/1/1/0.pbf{query}").content == b"vector v2"
+
+
+def test_gives_each_concurrent_request_its_own_tile(client):
+    paths = ["/tiles/1/1/0.pbf", "/terrain/1/1/0.png", "/tiles/1/0/1.pbf"] * 20
+
+    with ThreadPoolExecutor(16) as executor:
+        contents = [response.content for response in executor.map(client.get, paths)]
+
+    assert contents == [b"vector v1", b"terrain", b""] * 20
 
 
 @pytest.mark.parametrize("path", ["/tiles/1/0/0.pbf", "/terrain/12/4095/4095.png"])
