@@ -40,6 +40,16 @@ test('loads the fixed catalog once the fixture server stops answering 500', asyn
   await expect(page.getByTestId('run-row')).toHaveCount(4);
 });
 
+test('moves the pager to its second page on a swipe', async ({app, page}) => {
+  const pager = page.getByTestId('pager');
+  await app.open({server: 'fixture'});
+  await app.openRun('Zirbenweg');
+
+  await app.swipe(pager, {deltaX: -190});
+
+  await expect(pager.locator('img').nth(1)).toBeInViewport({ratio: 0.99});
+});
+
 test.describe('at 130% text size', () => {
   test.use({textScale: 1.3});
 

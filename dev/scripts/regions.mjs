@@ -78,8 +78,10 @@ export async function importRegion(group, databaseUrl, region) {
   const {id, manifestPath, dataDirectory} = region;
   if (id === SAMPLE_REGION_ID) {
     await generateSampleRegion(group, region);
-  } else if (!dataDirectory || !existsSync(dataDirectory)) {
+  } else if (!dataDirectory) {
     throw new SetupError(`Set REGION_DATA_DIRECTORY to the directory with the data of "${id}".`);
+  } else if (!existsSync(dataDirectory)) {
+    throw new SetupError(`${dataDirectory} is missing: put the data of "${id}" there.`);
   }
   console.log(`Importing the region "${id}"`);
   await group.runCommand(
