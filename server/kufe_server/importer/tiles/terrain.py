@@ -37,6 +37,5 @@ def _sample_extended_elevation(
     )
     remaining = np.maximum(1 - model.measure_distance_outside(lon, lat) / FADE_DISTANCE_M, 0)
     plain_height_m = float(edges_m.mean())
-    return (
-        plain_height_m + (model.sample_smooth_elevation(lon, lat) - plain_height_m) * remaining**2
-    )
+    relief_m: FloatArray = (model.sample_smooth_elevation(lon, lat) - plain_height_m) * remaining**2
+    return plain_height_m + relief_m
