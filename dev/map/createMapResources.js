@@ -10,10 +10,11 @@ export const REQUEST_ERROR_PREFIX = 'Map request failed';
 
 async function loadIcon([name, assetId]) {
   const {httpServerLocation, name: fileName, type, scales} = getAssetByID(assetId);
+  const pixelRatio = Math.max(...scales);
   const image = new Image();
-  image.src = `${httpServerLocation}/${fileName}@${scales[0]}x.${type}`;
+  image.src = `${httpServerLocation}/${fileName}@${pixelRatio}x.${type}`;
   await image.decode();
-  return {name, image, pixelRatio: scales[0]};
+  return {name, image, pixelRatio};
 }
 
 /**

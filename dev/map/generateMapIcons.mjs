@@ -2,7 +2,7 @@ import {writeFileSync} from 'node:fs';
 
 import {Resvg} from '@resvg/resvg-js';
 
-const SCALE = 3;
+const SUFFIXES_BY_SCALE = {1: '', 2: '@2x', 3: '@3x'};
 const WHITE_STROKE = 'fill="none" stroke="white" stroke-linecap="round" stroke-linejoin="round"';
 const WHITE_FILL = 'fill="white"';
 // The outline makes one image legible on the day map and on the night map.
@@ -42,6 +42,8 @@ const ICONS = {
 for (const [name, [size, shapes]] of Object.entries(ICONS)) {
   const viewBox = [-size / 2, -size / 2, size, size].join(' ');
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${shapes}</svg>`;
-  const image = new Resvg(svg, {fitTo: {mode: 'width', value: size * SCALE}}).render();
-  writeFileSync(`src/map/icons/${name}@${SCALE}x.png`, image.asPng());
+  for (const [scale, suffix] of Object.entries(SUFFIXES_BY_SCALE)) {
+    const image = new Resvg(svg, {fitTo: {mode: 'width', value: size * scale}}).render();
+    writeFileSync(`src/map/icons/${name}${suffix}.png`, image.asPng());
+  }
 }

@@ -17,7 +17,7 @@ export function getMapFeatures(layerId) {
   const isMatchingLayer = ({id}) => (layerId instanceof RegExp ? layerId.test(id) : id === layerId);
   return getMapProps().overlays.flatMap(({data, layers}) =>
     layers.filter(isMatchingLayer).flatMap(layer => {
-      const {filter} = featureFilter(layer.filter);
+      const {filter} = featureFilter(layer.filter, `${layer.id}.filter`);
       return (data.features ?? [data]).filter(feature => filter({zoom: 14}, feature));
     }),
   );

@@ -59,7 +59,6 @@ test('map style', async ({app, page, capture}) => {
 test('map without a catalog', async ({app, page, capture}) => {
   await app.open({isConnected: false});
   await app.openTab(app.t('common.tabs.map'));
-  await waitForMapIdle(page);
   await capture('map-empty');
 });
 

@@ -37,3 +37,15 @@ export async function setMapView(page, view) {
   }, view);
   await waitForMapIdle(page);
 }
+
+/** Hillshade has no features, so this asks whether its source gives an elevation at the center. */
+export async function hasTerrainAtCenter(page) {
+  await locateMap(page).evaluate(({maplibreMap: map}) => {
+    map.addSource('probe', map.getStyle().sources.terrain);
+    map.setTerrain({source: 'probe'});
+  });
+  await waitForMapIdle(page);
+  return locateMap(page).evaluate(
+    ({maplibreMap: map}) => map.queryTerrainElevation(map.getCenter()) > 0,
+  );
+}

@@ -104,8 +104,6 @@ const useStyles = createStyleHook(({spacing}) => ({
   controls: {
     marginLeft: 'auto',
     marginBottom: spacing.md,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },

@@ -2,6 +2,8 @@ import {useMemo, useState} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 
 const EDGE_PADDING = 28;
+// Also clears the attribution.
+const BOTTOM_PADDING = 44;
 const MOVE_DURATION_MS = 700;
 
 /**
@@ -20,7 +22,7 @@ export function useMapCamera(focus, {top = 0, bottom = 0}) {
       padding: {
         top: Math.round(top) + EDGE_PADDING,
         right: EDGE_PADDING,
-        bottom: Math.round(bottom) + EDGE_PADDING,
+        bottom: Math.round(bottom) + BOTTOM_PADDING,
         left: EDGE_PADDING,
       },
       durationMs: isMotionReduced ? 0 : MOVE_DURATION_MS,

@@ -12,26 +12,16 @@ import {MapChip} from '../../components/MapChip';
 import {FilterButton} from '../../components/RunFilters/FilterButton';
 import {SledMark} from '../../components/SledMark';
 import {useIsConnected} from '../../hooks/useIsConnected';
-import {refreshCatalog, selectRunSummaries} from '../../store/catalogSlice';
+import {selectRunSummaries} from '../../store/catalogSlice';
 import {clearFilters} from '../../store/runListSlice';
 import {createStyleHook} from '../../theme';
 
-function MapNotice({shownCount, totalCount}) {
+function MapNotice({shownCount}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const isConnected = useIsConnected();
   const [isDismissed, setIsDismissed] = useState(false);
 
-  if (totalCount === 0) {
-    return (
-      <Banner
-        icon={CloudOff}
-        message={t('runs.emptyCatalog')}
-        actionLabel={t('common.retry')}
-        onAction={() => dispatch(refreshCatalog())}
-      />
-    );
-  }
   if (shownCount === 0) {
     return (
       <Banner
@@ -68,16 +58,14 @@ export function MapHeader({shownCount, onShowAll, onLayout}) {
 
   return (
     <View style={[styles.header, {paddingTop: insets.top}]} onLayout={onLayout}>
-      {totalCount > 0 ? (
-        <View style={styles.row}>
-          <MapChip icon={SledMark} text={countText} />
-          <View style={styles.buttons}>
-            <IconButton icon={Scan} label={t('runs.showAll')} onPress={onShowAll} />
-            <FilterButton />
-          </View>
+      <View style={styles.row}>
+        <MapChip icon={SledMark} text={countText} />
+        <View style={styles.buttons}>
+          <IconButton icon={Scan} label={t('runs.showAll')} onPress={onShowAll} />
+          <FilterButton />
         </View>
-      ) : null}
-      <MapNotice shownCount={shownCount} totalCount={totalCount} />
+      </View>
+      <MapNotice shownCount={shownCount} />
     </View>
   );
 }

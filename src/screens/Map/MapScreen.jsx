@@ -10,9 +10,11 @@ import {useLocationFix} from '../../hooks/useLocationFix';
 import {usePositionOverlays} from '../../hooks/useMapOverlays';
 import {useMeasuredHeight} from '../../hooks/useMeasuredHeight';
 import {ROUTES} from '../../navigation/routes';
+import {selectRunSummaries} from '../../store/catalogSlice';
 import {selectFilteredRuns} from '../../store/runListSlice';
 import {createStyleHook} from '../../theme';
 import {CenterOnMeButton} from './CenterOnMeButton';
+import {EmptyMap} from './EmptyMap';
 import {MapHeader} from './MapHeader';
 import {useRunSelection} from './useRunSelection';
 
@@ -21,7 +23,7 @@ const OWN_POSITION_ZOOM = 12;
 const ESTIMATED_HEADER_HEIGHT = 90;
 const ESTIMATED_CALLOUT_HEIGHT = 128;
 
-export function MapScreen({navigation, route}) {
+function RunMap({navigation, route}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const tabBarHeight = useBottomTabBarHeight();
@@ -72,6 +74,11 @@ export function MapScreen({navigation, route}) {
       ) : null}
     </View>
   );
+}
+
+export function MapScreen(props) {
+  const hasRuns = useSelector(state => selectRunSummaries(state).length > 0);
+  return hasRuns ? <RunMap {...props} /> : <EmptyMap />;
 }
 
 const useStyles = createStyleHook(({shadows, spacing}) => ({

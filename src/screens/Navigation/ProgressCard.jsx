@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {ElevationProfile} from '../../components/ElevationProfile';
 import {FigureRow} from '../../components/FigureRow';
@@ -13,8 +13,6 @@ import {useNow} from '../../hooks/useNow';
 import {createStyleHook, useTheme} from '../../theme';
 
 const DAYLIGHT_REFRESH_INTERVAL_MS = 30_000;
-// Below this height the map needs the room more than the profile does.
-const MIN_WINDOW_HEIGHT_FOR_FULL_PROFILE = 700;
 
 function useDaylightFigure(position) {
   const {t} = useTranslation();
@@ -42,12 +40,11 @@ function getPhase(route, {status, progress}, {isClimbing}) {
 }
 
 /** The route's name, what is left of it, its profile and the Record toggle. */
-export function ProgressCard({name, route, runId, navigationState}) {
+export function ProgressCard({name, route, runId, navigationState, isCompact}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
   const {formatKilometers, formatNumber} = useFormatters();
-  const isShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT_FOR_FULL_PROFILE;
   const daylightFigure = useDaylightFigure(route.vertices[0]);
   const {progress} = navigationState;
   const way = useMemo(() => computeRemainingWay(route, progress), [route, progress]);
@@ -83,7 +80,7 @@ export function ProgressCard({name, route, runId, navigationState}) {
           <ElevationProfile
             points={profile}
             color={colors.runLine}
-            height={isShort ? 30 : 56}
+            height={isCompact ? 30 : 56}
             hasAxes={false}
             markerDistanceM={progress?.projection.alongM ?? null}
           />

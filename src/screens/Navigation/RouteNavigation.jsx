@@ -2,11 +2,12 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import X from 'lucide-react-native/icons/x';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../../components/Button';
 import {FollowMap} from '../../components/FollowMap';
 import {MapChip} from '../../components/MapChip';
+import {RecordingBanner} from '../../components/RecordingBanner';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useLiveTrackPoints} from '../../hooks/useLiveTrackPoints';
 import {useLocationFix} from '../../hooks/useLocationFix';
@@ -21,6 +22,8 @@ import {useRouteNavigation} from './useRouteNavigation';
 
 const STALE_FIX_AGE_MS = 20_000;
 const STALE_CHECK_INTERVAL_MS = 5000;
+// Below this height the map needs the room more than a second button or a tall profile does.
+const SHORT_WINDOW_HEIGHT = 700;
 const ESTIMATED_HEADER_HEIGHT = 120;
 const ESTIMATED_CARD_HEIGHT = 290;
 
@@ -33,6 +36,7 @@ export function RouteNavigation({target: {name, route, overlays, runId}, onEnd})
   const {formatMeters} = useFormatters();
   const [headerHeight, onHeaderLayout] = useMeasuredHeight(ESTIMATED_HEADER_HEIGHT);
   const [cardHeight, onCardLayout] = useMeasuredHeight(ESTIMATED_CARD_HEIGHT);
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const location = useLocationFix();
   const nowMs = useNow(STALE_CHECK_INTERVAL_MS);
   const navigationState = useRouteNavigation(route);
@@ -52,7 +56,7 @@ export function RouteNavigation({target: {name, route, overlays, runId}, onEnd})
         isStale={isStale}
         isFar={isFar}
         bounds={bounds}
-        overviewLabel={t(`map.navigation.showAll.${route.kind}`)}
+        overviewLabel={isShort ? null : t(`map.navigation.showAll.${route.kind}`)}
         insets={{top: headerHeight, bottom: cardHeight}}
         overlays={[...overlays, ...liveTrackOverlays]}
         runId={runId}
@@ -70,11 +74,13 @@ export function RouteNavigation({target: {name, route, overlays, runId}, onEnd})
             style={styles.end}
             onPress={onEnd}
           />
-          <MapChip
-            icon={Mountain}
-            text={altitude}
-            label={t('map.navigation.altitude', {altitude})}
-          />
+          {fix ? (
+            <MapChip
+              icon={Mountain}
+              text={altitude}
+              label={t('map.navigation.altitude', {altitude})}
+            />
+          ) : null}
         </View>
         <NavigationBanner
           routeKind={route.kind}
@@ -82,12 +88,19 @@ export function RouteNavigation({target: {name, route, overlays, runId}, onEnd})
           isStale={isStale}
           navigationState={navigationState}
         />
+        {location.isGranted ? <RecordingBanner /> : null}
       </View>
       <View
         style={[styles.card, {paddingBottom: Math.max(insets.bottom, spacing.sm)}]}
         onLayout={onCardLayout}
       >
-        <ProgressCard name={name} route={route} runId={runId} navigationState={navigationState} />
+        <ProgressCard
+          isCompact={isShort}
+          name={name}
+          route={route}
+          runId={runId}
+          navigationState={navigationState}
+        />
       </View>
     </View>
   );
