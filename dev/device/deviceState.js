@@ -7,7 +7,7 @@ export const DEFAULT_POSITION = {
   speedMps: 0,
 };
 
-export const PERMISSION_NAMES = ['location', 'backgroundLocation', 'camera', 'notifications'];
+const PERMISSION_NAMES = ['location', 'backgroundLocation', 'camera', 'notifications'];
 
 const NESTED_KEYS = ['pose', 'compass', 'permissions', 'promptAnswers'];
 

@@ -4,7 +4,7 @@ import {setTimeout as delay} from 'node:timers/promises';
 import {getNodeTool, getServerTool} from './paths.mjs';
 import {SetupError} from './SetupError.mjs';
 
-export const LOOPBACK_HOST = '127.0.0.1';
+const LOOPBACK_HOST = '127.0.0.1';
 
 const POLL_INTERVAL_MS = 200;
 const START_TIMEOUT_MS = 120_000;
