@@ -14,6 +14,7 @@ export function createOrientationWatch(sensors, locationWatch) {
   let stopSensor = null;
   let isUnavailable = false;
   let smoothedSample = null;
+  let lastOrientation = null;
   let model = null;
   let modelPosition = null;
 
@@ -32,6 +33,7 @@ export function createOrientationWatch(sensors, locationWatch) {
     if (orientation !== null) {
       isUnavailable = false;
       smoothedSample = candidateSample;
+      lastOrientation = orientation;
       subscribers.forEach(subscriber => subscriber.onOrientation(orientation));
     }
   }
@@ -47,9 +49,12 @@ export function createOrientationWatch(sensors, locationWatch) {
     if (subscribers.size === 1) {
       isUnavailable = false;
       smoothedSample = null;
+      lastOrientation = null;
       stopSensor = sensors.watchOrientation(handleSample, handleUnavailable);
     } else if (isUnavailable) {
       onUnavailable();
+    } else if (lastOrientation !== null) {
+      onOrientation(lastOrientation);
     }
 
     return function unsubscribe() {

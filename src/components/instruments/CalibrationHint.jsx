@@ -1,15 +1,34 @@
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Path, Rect} from 'react-native-svg';
 import {createStyleHook, useTheme} from '../../theme';
 import {AppText} from '../AppText';
 
-/** Shows the figure-eight movement that calibrates the magnetometer. */
-export function CalibrationHint({title}) {
+// A working sensor starts well within this time, and the hint must not flash while it does.
+const WAITING_DELAY_MS = 1000;
+
+/**
+ * Shows the figure-eight movement that calibrates the magnetometer. `isWaiting` means that there is
+ * no heading at all, which is what an uncalibrated iPhone reports.
+ */
+export function CalibrationHint({isWaiting = false}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
 
+  useEffect(() => {
+    if (!isWaiting) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => setHasDelayElapsed(true), WAITING_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isWaiting]);
+
+  if (isWaiting && !hasDelayElapsed) {
+    return null;
+  }
   return (
     <View role="alert" style={styles.hint}>
       <Svg aria-hidden width={76} height={48} viewBox="0 0 76 48" style={styles.drawing}>
@@ -41,7 +60,7 @@ export function CalibrationHint({title}) {
       </Svg>
       <View style={styles.texts}>
         <AppText variant="bodyStrong" color="warning">
-          {title}
+          {t(isWaiting ? 'tools.calibration.waitingTitle' : 'tools.calibration.title')}
         </AppText>
         <AppText variant="caption">{t('tools.calibration.message')}</AppText>
       </View>

@@ -5,7 +5,7 @@ import {createStyleHook} from '../../theme';
 export function InstrumentContent({children}) {
   const styles = useStyles();
   return (
-    <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       {children}
     </ScrollView>
   );

@@ -48,40 +48,36 @@ function doBoxesCollide(first, second, gapDeg) {
   );
 }
 
-function countCoveredSummits(skyline, leftDeg, widthDeg) {
-  return skyline.filter(({bearingDeg}) => normalizeAngleDeg(bearingDeg - leftDeg) < widthDeg)
-    .length;
-}
-
-// Lists the placements of a label, lowest tier first. On each tier the label is centered over its
-// summit, unless shifting it to one side leaves more neighbors room for their leader lines.
-function listPlacements({bearingDeg, elevationDeg}, {widthPx, heightPx}, skyline, degPerPx) {
-  const widthDeg = widthPx * degPerPx;
-  const gapDeg = LABEL_GAP_PX * degPerPx;
-  const sides = [widthPx / 2, LEADER_INSET_PX, widthPx - LEADER_INSET_PX]
-    .map(offsetPx => bearingDeg - offsetPx * degPerPx)
-    .map(leftDeg => ({
-      leftDeg,
-      summitCount: countCoveredSummits(skyline, leftDeg - gapDeg, widthDeg + 2 * gapDeg),
-    }))
-    .sort((first, second) => first.summitCount - second.summitCount);
-
+// Lists the placements of a label: on each tier, centered over its summit and then to either side.
+function listPlacements({bearingDeg, elevationDeg}, {widthPx, heightPx}, degPerPx) {
   const placements = [];
   for (let tier = 0; tier < TIER_COUNT; tier += 1) {
     const leaderDeg = (MIN_LEADER_LENGTH_PX + tier * (heightPx + 2 * LABEL_GAP_PX)) * degPerPx;
-    for (const {leftDeg} of sides) {
+    for (const leftOffsetPx of [widthPx / 2, LEADER_INSET_PX, widthPx - LEADER_INSET_PX]) {
       placements.push({
         leader: {left: bearingDeg, bottom: elevationDeg, width: 0, height: leaderDeg},
         box: {
-          left: leftDeg,
+          left: bearingDeg - leftOffsetPx * degPerPx,
           bottom: elevationDeg + leaderDeg,
-          width: widthDeg,
+          width: widthPx * degPerPx,
           height: heightPx * degPerPx,
         },
       });
     }
   }
   return placements;
+}
+
+// Returns the first of the placements that leave the most `sightings` room for a leader line.
+function selectPlacement(placements, sightings, gapDeg) {
+  const coveredCounts = placements.map(
+    ({box}) =>
+      sightings.filter(
+        ({bearingDeg}) =>
+          normalizeAngleDeg(bearingDeg - box.left + gapDeg) < box.width + 2 * gapDeg,
+      ).length,
+  );
+  return placements[coveredCounts.indexOf(Math.min(...coveredCounts))];
 }
 
 function doPlacementsCollide(first, second, gapDeg) {
@@ -108,12 +104,13 @@ export function layOutPeakLabels(sightings, focalLengthPx, measureLabel) {
   const skyline = selectSkyline(sightings, MIN_SUMMIT_SPACING_PX * degPerPx);
   const placements = [];
   const labels = [];
-  for (const sighting of skyline) {
+  skyline.forEach((sighting, index) => {
     const size = measureLabel(sighting.peak);
-    const placement = listPlacements(sighting, size, skyline, degPerPx).find(
+    const freePlacements = listPlacements(sighting, size, degPerPx).filter(
       candidate => !placements.some(other => doPlacementsCollide(candidate, other, gapDeg)),
     );
-    if (placement) {
+    if (freePlacements.length > 0) {
+      const placement = selectPlacement(freePlacements, skyline.slice(index + 1), gapDeg);
       placements.push(placement);
       labels.push({
         sighting,
@@ -122,6 +119,6 @@ export function layOutPeakLabels(sightings, focalLengthPx, measureLabel) {
         ...size,
       });
     }
-  }
+  });
   return labels;
 }

@@ -56,11 +56,7 @@ export function Compass() {
           <HeadingReadout headingDeg={headingDeg} fontSize={size * READOUT_FONT_RATIO} />
         </CompassRose>
       </View>
-      {isReliable ? null : (
-        <CalibrationHint
-          title={t(isReady ? 'tools.calibration.title' : 'tools.calibration.waitingTitle')}
-        />
-      )}
+      {isReliable ? null : <CalibrationHint isWaiting={!isReady} />}
       {isReady && !isTrueNorth ? <MagneticNorthBanner /> : null}
       {trailhead ? <TrailheadRow trailhead={trailhead} /> : null}
       <Card>

@@ -43,11 +43,15 @@ export function PeakFinderScreen() {
   const handleCameraUnavailable = useCallback(() => setHasCamera(false), []);
 
   const title = t('tools.peakFinder.title');
+  if (location.fix !== null && sightings === null) {
+    // The peaks load from SQLite during the page's transition.
+    return <InstrumentPage title={title} />;
+  }
   if (!hasPeaks) {
     return (
       <InstrumentPage title={title}>
         <InstrumentContent>
-          {sightings === null ? (
+          {location.fix === null ? (
             <MissingFixState location={location} purpose={t('tools.peakFinder.locationPurpose')} />
           ) : (
             <EmptyState

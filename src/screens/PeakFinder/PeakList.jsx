@@ -1,9 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import Binoculars from 'lucide-react-native/icons/binoculars';
 import Navigation from 'lucide-react-native/icons/navigation-2';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {FlatList, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {EmptyState} from '../../components/EmptyState';
 import {CalibrationHint} from '../../components/instruments/CalibrationHint';
@@ -15,9 +14,6 @@ import {useSteadyHeading} from '../../hooks/useSteadyHeading';
 import {createStyleHook, useTheme} from '../../theme';
 import {HeadingPanel} from './HeadingPanel';
 import {useSightingFormatter} from './useSightingFormatter';
-
-// Turning replaces the rows, so there is no row whose position should be kept.
-const SCROLL_ANCHORING = {disabled: true};
 
 /** Lists the peaks within ±30° of the heading, or all of them without one, below `notice`. */
 export function PeakList({sightings, notice}) {
@@ -42,21 +38,17 @@ export function PeakList({sightings, notice}) {
         })}
       />
       {notice}
-      {needsCalibration ? (
-        <CalibrationHint
-          title={t(hasHeading ? 'tools.calibration.title' : 'tools.calibration.waitingTitle')}
-        />
-      ) : null}
+      {needsCalibration ? <CalibrationHint isWaiting={!hasHeading} /> : null}
     </View>
   );
 
+  // FlashList throws when a row reports its layout after the data has shrunk, as it does on a turn.
   return (
-    <FlashList
-      tabIndex={0}
+    <FlatList
       data={rows}
+      windowSize={3}
       keyExtractor={sighting => sighting.peak.id}
       renderItem={({item}) => <PeakRow sighting={item} headingDeg={headingDeg} />}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={styles.list}
       ListHeaderComponent={header}
       ListEmptyComponent={
@@ -93,7 +85,7 @@ function PeakRow({sighting, headingDeg}) {
 }
 
 const useStyles = createStyleHook(({colors, radii, spacing}) => ({
-  list: {paddingHorizontal: spacing.page, paddingVertical: spacing.sm},
+  list: {flexGrow: 1, paddingHorizontal: spacing.page, paddingVertical: spacing.sm},
   header: {gap: spacing.sm, paddingBottom: spacing.xs},
   row: {
     flexDirection: 'row',

@@ -25,7 +25,7 @@ export function PeakOverlay({sightings, viewport, hasAltitude}) {
   const {fontScale} = useWindowDimensions();
   const bottom = useBottomTabBarHeight();
   const sensorPose = useCameraPose();
-  const {alignment, isAligned, resetAlignment, panHandlers} = useAlignment(viewport);
+  const {alignment, isAligned, resetAlignment, responderProps} = useAlignment(viewport);
   const pose = sensorPose && alignPose(sensorPose, alignment);
   const steadyHeadingDeg = useSteadyHeading(pose?.headingDeg ?? null);
   const labels = useMemo(
@@ -39,7 +39,7 @@ export function PeakOverlay({sightings, viewport, hasAltitude}) {
   if (pose === null) {
     return (
       <View style={[styles.panels, {bottom}]}>
-        <CalibrationHint title={t('tools.calibration.waitingTitle')} />
+        <CalibrationHint isWaiting />
       </View>
     );
   }
@@ -48,7 +48,7 @@ export function PeakOverlay({sightings, viewport, hasAltitude}) {
   const isUpright = hint !== 'holdUpright';
   return (
     <>
-      <View testID="peak-overlay" style={styles.dragArea} {...panHandlers}>
+      <View testID="peak-overlay" style={styles.dragArea} {...responderProps}>
         <View style={[styles.sky, {transform: [{rotate: `${-pose.rollDeg}deg`}]}]}>
           {projectPeakLabels(labels, pose, viewport).map(projection => (
             <PeakLabel key={projection.label.sighting.peak.id} projection={projection} />
@@ -74,7 +74,7 @@ export function PeakOverlay({sightings, viewport, hasAltitude}) {
             ) : null}
           </HeadingPanel>
         ) : (
-          <CalibrationHint title={t('tools.calibration.title')} />
+          <CalibrationHint />
         )}
       </View>
     </>

@@ -1,32 +1,33 @@
-import {useMemo, useState} from 'react';
-import {PanResponder} from 'react-native';
+import {useRef, useState} from 'react';
 import {dragAlignment} from '../../domain/instruments/peakProjection';
 
 const NO_ALIGNMENT = {headingDeg: 0, pitchDeg: 0};
 
-/** Lets a drag on the view that spreads `panHandlers` correct the camera's pose. */
+/** Lets a one-finger drag on the view that spreads `responderProps` correct the camera's pose. */
 export function useAlignment(viewport) {
   const [alignment, setAlignment] = useState(NO_ALIGNMENT);
+  const dragStartRef = useRef(null);
 
-  const {panHandlers} = useMemo(() => {
-    let previousOffset = null;
-    return PanResponder.create({
-      onStartShouldSetPanResponder: () => true,
-      onPanResponderGrant() {
-        previousOffset = {dx: 0, dy: 0};
-      },
-      onPanResponderMove(event, {dx, dy}) {
-        const step = {dx: dx - previousOffset.dx, dy: dy - previousOffset.dy};
-        previousOffset = {dx, dy};
-        setAlignment(current => dragAlignment(current, step, viewport));
-      },
-    });
-  }, [viewport]);
+  function handleGrant({nativeEvent: {identifier, pageX, pageY}}) {
+    dragStartRef.current = {identifier, pageX, pageY, alignment};
+  }
+
+  function handleMove({nativeEvent: {identifier, pageX, pageY}}) {
+    const start = dragStartRef.current;
+    if (identifier === start.identifier) {
+      const offset = {dx: pageX - start.pageX, dy: pageY - start.pageY};
+      setAlignment(dragAlignment(start.alignment, offset, viewport));
+    }
+  }
 
   return {
     alignment,
     isAligned: alignment !== NO_ALIGNMENT,
     resetAlignment: () => setAlignment(NO_ALIGNMENT),
-    panHandlers,
+    responderProps: {
+      onStartShouldSetResponder: () => true,
+      onResponderGrant: handleGrant,
+      onResponderMove: handleMove,
+    },
   };
 }
