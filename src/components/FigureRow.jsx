@@ -28,7 +28,11 @@ export function FigureRow({figures, isSmall = false}) {
             <AppText variant={isNarrow ? 'tiny' : 'caption'} color="textSecondary">
               {caption}
             </AppText>
-            <AppText variant={isSmall || isNarrow ? 'figureSmall' : 'figure'} numberOfLines={1}>
+            <AppText
+              variant={isSmall || isNarrow ? 'figureSmall' : 'figure'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {value}
             </AppText>
           </View>
