@@ -100,6 +100,13 @@ describe('saving', () => {
     expect(await countStoredItems()).toEqual(NOTHING_STORED);
   });
 
+  it("refuses a style whose tiles are not on the app's server", async () => {
+    const {dispatch, services} = await installApp();
+    const style = {sources: {base: {tiles: ['http://origin.test/tiles/{z}/{x}/{y}.pbf']}}};
+    jest.spyOn(services.http, 'fetch').mockResolvedValueOnce(Response.json(style));
+    expect(await dispatch(saveRun(RUN_ID))).toBe('failed');
+  });
+
   it('removes the pictures when the map fails', async () => {
     const {dispatch, services, countStoredItems} = await installApp();
     services.offlineMaps.downloadPack = () => Promise.reject(new Error('Connection lost'));

@@ -5,9 +5,17 @@ import {fetchResource} from '../api/fetchResource';
 import {writeSavedRun} from '../database/savedRunRepository';
 import {deleteStoredData, SAVED_RUNS_DIRECTORY} from './savedRunCleanup';
 
-const STYLE_SCHEMA = z.object({version: z.literal(8)});
 // The share of the progress that the pictures account for.
 const PICTURES_FRACTION = 0.2;
+
+/**
+ * MapLibre would store a Wi-Fi login page as a style with no tiles and call the pack complete. A
+ * style with another server address would store tiles under URLs that the app never asks for.
+ */
+function createStyleSchema(serverUrl) {
+  const tileUrl = z.string().startsWith(`${serverUrl}/`);
+  return z.object({sources: z.record(z.string(), z.object({tiles: z.array(tileUrl)}))});
+}
 
 function rejectOnAbort(signal) {
   return new Promise((resolve, reject) => {
@@ -43,8 +51,8 @@ async function downloadPictures({config, files}, run, directory, {signal, onProg
  */
 export async function downloadRun(services, run, {tilesetVersion, signal, onProgress}) {
   const stylePath = `/style.json?v=${tilesetVersion}`;
-  // MapLibre would store a Wi-Fi login page as a style with no tiles and call the pack complete.
-  const styleRequest = fetchResource(services, {path: stylePath, schema: STYLE_SCHEMA});
+  const schema = createStyleSchema(services.config.serverUrl);
+  const styleRequest = fetchResource(services, {path: stylePath, schema});
   await Promise.race([styleRequest, rejectOnAbort(signal)]);
 
   const area = computeOfflineArea(run);

@@ -9,7 +9,7 @@ const REFERENCE_ZOOM = 22;
 
 /** Builds the layers of the user's position. They do not change with the position. */
 export function createPositionLayers(colors) {
-  const color = ['case', ['get', 'isStale'], colors.path, colors.position];
+  const color = ['case', ['==', ['get', 'isStale'], true], colors.path, colors.position];
   const radius = ['get', 'accuracyRadius'];
   return [
     {

@@ -64,7 +64,6 @@ export function createRouteLineOverlay(points, colors) {
           'symbol-placement': 'line',
           'symbol-spacing': 110,
           'icon-allow-overlap': false,
-          'icon-padding': 12,
         }),
         minzoom: 12.5,
       },

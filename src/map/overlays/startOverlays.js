@@ -36,8 +36,7 @@ function createMarkerLayers(colors) {
     // Labels avoid icons but not circles, so a transparent icon reserves each marker's area.
     createIconLayer('run-clearance', SLOTS.selection, {
       'icon-image': 'clearance',
-      'icon-size': ['case', IS_CLUSTER, 1.5, 0.9],
-      'icon-padding': 0,
+      'icon-size': ['case', IS_CLUSTER, 1.35, 0.8],
     }),
   ];
 }

@@ -6,8 +6,11 @@ import {createCasedLineLayers, createEndMarkerOverlay, listTrackEndMarkers} from
 const LIVE_PART_STEPS = [1024, 32, 1];
 
 function createTrackLayers(id, colors) {
-  const color = ['to-color', ['coalesce', ['get', 'color'], colors.track]];
-  const lineOptions = {color, casingSlot: SLOTS.trackCasing, lineSlot: SLOTS.track};
+  const lineOptions = {
+    color: ['get', 'color'],
+    casingSlot: SLOTS.trackCasing,
+    lineSlot: SLOTS.track,
+  };
   return createCasedLineLayers(id, lineOptions, colors);
 }
 
@@ -58,9 +61,9 @@ export function createLiveTrackBuilder(colors) {
       // The position tells a new recording from the previous one.
       const key = `${startIndex}/${endIndex}/${points[endIndex].lat}/${points[endIndex].lon}`;
       if (key !== part.key) {
-        const data = createFeatureCollection(createLineFeatures(points, {startIndex, endIndex}));
+        const lines = createLineFeatures(points, {startIndex, endIndex}, {color: colors.track});
         part.key = key;
-        part.overlay = {...part.overlay, data};
+        part.overlay = {...part.overlay, data: createFeatureCollection(lines)};
       }
       startIndex = endIndex;
       return part.overlay;

@@ -135,6 +135,11 @@ describe('overlays', () => {
     );
   });
 
+  it("passes no number as icon padding, which the library's Android code reads as an array", () => {
+    const layers = createAllOverlays(LIGHT_MAP_COLORS).flatMap(overlay => overlay.layers);
+    expect(layers.filter(layer => typeof layer.layout?.['icon-padding'] === 'number')).toEqual([]);
+  });
+
   it('configures clustering', () => {
     const {source} = renderPressableOverlay();
     expect(source.props).toMatchObject({cluster: true, clusterRadius: 36, clusterMaxZoom: 12});
