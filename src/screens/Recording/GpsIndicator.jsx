@@ -13,13 +13,13 @@ const QUALITY_STYLES = {
 };
 
 /** A pill with signal bars and the accuracy of the latest fix. */
-export function GpsIndicator({signal: {fix, quality}}) {
+export function GpsIndicator({signal: {fix, quality, isGranted}}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatMeters} = useFormatters();
   const text =
     quality === 'none'
-      ? t('recording.gps.searching')
+      ? t(isGranted ? 'recording.gps.searching' : 'recording.gps.off')
       : t('recording.gps.accuracy', {accuracy: formatMeters(fix.accuracyM)});
 
   return (

@@ -3,6 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Square from 'lucide-react-native/icons/square';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useSelector} from 'react-redux';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {FigureRow} from '../../components/FigureRow';
@@ -14,6 +15,7 @@ import {useElapsedTime} from '../../hooks/useElapsedTime';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {ROUTES} from '../../navigation/routes';
+import {selectRecording} from '../../store/recordingSlice';
 import {createStyleHook} from '../../theme';
 
 /** The card with the clock, the figures and the controls. */
@@ -24,6 +26,8 @@ export function RecordingPanel({track, altM, photoCount, onStop}) {
   const isNarrow = useIsNarrowWindow();
   const {formatKilometers, formatNumber} = useFormatters();
   const isRecording = track.state === 'recording';
+  const hasSegment = useSelector(state => selectRecording(state).lastPointAtMs !== null);
+  const shownState = isRecording && !hasSegment ? 'waiting' : track.state;
   const StopControl = isNarrow ? IconButton : Button;
   const figures = [
     {label: t('recording.distance'), unit: 'km', value: formatKilometers(track.distanceM, 2)},
@@ -37,7 +41,7 @@ export function RecordingPanel({track, altM, photoCount, onStop}) {
         <View style={styles.state}>
           <RecordingDot isRecording={isRecording} />
           <AppText role="heading" variant="captionStrong" color={isRecording ? 'text' : 'warning'}>
-            {t(`recording.state.${track.state}`)}
+            {t(`recording.state.${shownState}`)}
           </AppText>
         </View>
         <Clock track={track} variant={isNarrow ? 'figure' : 'display'} />

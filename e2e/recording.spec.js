@@ -1,0 +1,51 @@
+import {offsetPosition} from '../dev/testing/simulateOuting';
+import {expect, test} from './support/fixtures';
+import {queryMapFeatures} from './support/mapQueries';
+import {createRecordingFlows, RECORDING_PERMISSIONS} from './support/recordingFlows';
+
+const createLine = (...offsetsM) =>
+  offsetsM.map(northM => ({...offsetPosition({northM}), alt: 1200 - northM / 10}));
+
+async function openWithRecording(fixtures) {
+  await fixtures.app.open({permissions: RECORDING_PERMISSIONS, position: null});
+  const flows = createRecordingFlows(fixtures);
+  await flows.startRecording();
+  return flows;
+}
+
+test('acceptance check 8: records 1 km with a photo as "Test"', async ({app, device, page}) => {
+  const flows = await openWithRecording({app, device, page});
+
+  await flows.followLine(createLine(0, 500));
+  await flows.takePhoto();
+  await flows.getButton('recording.camera.done').click();
+  await flows.followLine(createLine(500, 1000));
+  await flows.stopAndName('Test');
+
+  await expect(page.getByRole('heading', {name: 'Test'})).toBeVisible();
+  await expect(page.getByRole('button', {name: /^Photo \d/})).toHaveCount(1);
+  await flows.getButton('common.back').click();
+  await expect(page.getByRole('button', {name: /^Test/})).toContainText(/1\.0\s*km/);
+});
+
+test('draws the track while it is recorded', async ({app, device, page}) => {
+  const flows = await openWithRecording({app, device, page});
+
+  await flows.followLine(createLine(0, 500));
+
+  await expect.poll(() => queryMapFeatures(page, 'live-track-32-line')).not.toHaveLength(0);
+});
+
+test('continues a track after the system has killed the app', async ({app, device, page}) => {
+  const flows = await openWithRecording({app, device, page});
+  await flows.followLine(createLine(0, 500));
+  await expect(page.getByRole('group', {name: 'Distance, km: 0.50'})).toBeVisible();
+
+  await app.relaunch({position: null});
+  await page.getByRole('button', {name: /^Open recording: Paused/}).click();
+  await flows.getButton('recording.resume').click();
+  await expect(flows.getButton('recording.pause')).toBeVisible();
+  await flows.followLine(createLine(900, 1200));
+
+  await expect(page.getByRole('group', {name: /^Distance, km: 0\.(79|80)/})).toBeVisible();
+});
