@@ -1,4 +1,6 @@
-const MAX_BLOCKING_TIME_MS = 25;
+/* global performance */
+
+const MAX_BLOCKING_TIME_MS = 20;
 
 /**
  * Creates the callback that a long task awaits after each step. Every `MAX_BLOCKING_TIME_MS` it

@@ -2,14 +2,14 @@ import {createProgressReporter, scaleProgress} from './progress';
 
 afterEach(() => jest.restoreAllMocks());
 
-it('reports only after the thread has been busy for 25 ms', async () => {
+it('reports only after the thread has been busy for 20 ms', async () => {
   const clock = jest.spyOn(performance, 'now').mockReturnValue(0);
   const onProgress = jest.fn();
   const reportProgress = createProgressReporter({onProgress});
 
-  clock.mockReturnValue(24);
+  clock.mockReturnValue(19);
   await reportProgress(0.1);
-  clock.mockReturnValue(25);
+  clock.mockReturnValue(20);
   await reportProgress(0.2);
 
   expect(onProgress.mock.calls).toEqual([[0.2]]);

@@ -6,9 +6,20 @@ import {createXmlParser, getAttributes, getTagName} from './xmlNodes';
 const END_MARKER_TAG = 'kufe-slice-end';
 const CONTINUATION_ATTRIBUTE = 'kufe-continued';
 
-// Leaving the content of points unparsed nearly halves the time; `readGpxPoint` reads it.
-const pointLevelParser = createXmlParser({stopNodes: ['gpx.trk.trkseg.trkpt', 'gpx.rte.rtept']});
 const fullParser = createXmlParser();
+
+// About twice as fast. It leaves the content of points unparsed, for `readGpxPoint` to read.
+const plainParser = createXmlParser({
+  stopNodes: ['gpx.trk.trkseg.trkpt', 'gpx.rte.rtept'],
+  processEntities: false,
+  trimValues: true,
+});
+
+/** Only the full parser reads entities and CDATA exactly, and enforces the nesting limit early. */
+function selectParser(xml) {
+  const isPlain = xml.length <= 2 * SLICE_LENGTH && !xml.includes('&') && !xml.includes('<![');
+  return isPlain ? plainParser : fullParser;
+}
 
 /** Returns the names of the elements that enclose the end marker, outermost first. */
 function findOpenTags(nodes) {
@@ -43,9 +54,7 @@ export function parseGpxSlice(text, {endIndex: startIndex, openTags: reopenedTag
   const prefix = reopenedTags.map(tagName => `<${tagName} ${CONTINUATION_ATTRIBUTE}="">`).join('');
   const xml = prefix + text.slice(startIndex, endIndex);
 
-  // Only the full parser enforces the nesting limit, and an oversized slice may exceed it.
-  const parser = xml.length > 2 * SLICE_LENGTH ? fullParser : pointLevelParser;
-  const nodes = parser.parse(`${xml}<${END_MARKER_TAG}/>`);
+  const nodes = selectParser(xml).parse(`${xml}<${END_MARKER_TAG}/>`);
   const openTags = findOpenTags(nodes);
 
   // Validating every slice would double the time. A tag that is missing from a slice in between

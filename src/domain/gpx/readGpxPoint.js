@@ -6,9 +6,10 @@ const MAX_TIME_MS = Date.UTC(2100, 0, 1);
 const MIN_ALTITUDE_M = -999;
 const MAX_ALTITUDE_M = 9998;
 
+const STANDARD_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{3})?Z$/;
 const DATE_TIME =
   /^\s*(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d{1,3})?)?)\d*\s*(?:Z|UTC|([+-]\d\d):?(\d\d)?)?\s*$/i;
-const LEADING_FIELDS = /^\s*(?:<ele>([^<&]*)<\/ele>\s*)?(?:<time>([^<&]*)<\/time>)?/;
+const LEADING_FIELDS = /^\s*(?:<ele>([^<]*)<\/ele>\s*)?(?:<time>([^<]*)<\/time>)?/;
 const FIELD_TAG = /<(?:ele|time)[\s>]/;
 const MAX_PLAIN_CONTENT_LENGTH = 2000;
 
@@ -23,14 +24,18 @@ function parseNumber(text, min, max) {
   return value >= min && value <= max ? value : null;
 }
 
-/** Reads a time without an offset as UTC, as GPX prescribes. */
-function parseTimeMs(text) {
-  const match = text === undefined ? null : DATE_TIME.exec(text);
+/** Returns `text` in the one format that `Date.parse` must support. No offset means UTC in GPX. */
+function normalizeTime(text) {
+  const match = DATE_TIME.exec(text);
   if (match === null) {
-    return null;
+    return '';
   }
-  const offset = match[3] === undefined ? 'Z' : `${match[3]}:${match[4] ?? '00'}`;
-  const timeMs = Date.parse(`${match[1]}T${match[2]}${offset}`);
+  const [, date, time, offsetHours, offsetMinutes = '00'] = match;
+  return `${date}T${time}${offsetHours ? `${offsetHours}:${offsetMinutes}` : 'Z'}`;
+}
+
+function parseTimeMs(text = '') {
+  const timeMs = Date.parse(STANDARD_TIME.test(text) ? text : normalizeTime(text));
   return timeMs >= MIN_TIME_MS && timeMs < MAX_TIME_MS ? timeMs : null;
 }
 
@@ -41,8 +46,8 @@ function findFields(nodes) {
 /** Nearly every point begins with plain `ele` and `time` elements. The rest go to the parser. */
 function readUnparsedFields(content) {
   const match = LEADING_FIELDS.exec(content);
-  const isPlain =
-    content.length <= MAX_PLAIN_CONTENT_LENGTH && !FIELD_TAG.test(content.slice(match[0].length));
+  const rest = content.slice(match[0].length);
+  const isPlain = rest === '' || (rest.length <= MAX_PLAIN_CONTENT_LENGTH && !FIELD_TAG.test(rest));
   if (isPlain) {
     return {ele: match[1], time: match[2]};
   }

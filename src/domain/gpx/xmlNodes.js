@@ -13,7 +13,6 @@ export function createXmlParser(options) {
     attributeNamePrefix: '',
     parseTagValue: false,
     trimValues: false,
-    processEntities: {allowedTags: ['name']},
     // Without this option, numeric character references stay undecoded.
     htmlEntities: true,
     jPath: false,

@@ -9,6 +9,7 @@ import {Card} from '../../components/Card';
 import {ElevationProfile} from '../../components/ElevationProfile';
 import {SledMark} from '../../components/SledMark';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {createStyleHook, useTheme} from '../../theme';
 import {getActivityColors} from '../../theme/activityColors';
 
@@ -43,6 +44,7 @@ function ActivityLegend({durationsS}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const {formatDuration} = useFormatters();
   const listedActivities = Object.entries(ACTIVITY_ICONS).filter(
     ([activity]) => durationsS[activity] >= MIN_LISTED_DURATION_S,
@@ -62,7 +64,7 @@ function ActivityLegend({durationsS}) {
             accessible
             role="group"
             aria-label={`${label}: ${duration}`}
-            style={styles.entry}
+            style={[styles.entry, isNarrow && styles.narrowEntry]}
           >
             <View style={styles.label}>
               <Icon size={16} color={getActivityColors(colors)[activity]} />
@@ -88,5 +90,6 @@ const useStyles = createStyleHook(({colors, spacing}) => ({
     borderTopColor: colors.inset,
   },
   entry: {flexGrow: 1, gap: 2},
+  narrowEntry: {flexBasis: '40%'},
   label: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
 }));

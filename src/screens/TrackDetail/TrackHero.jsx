@@ -14,14 +14,15 @@ import {createStyleHook} from '../../theme';
 
 const MAP_HEIGHT = 320;
 const NARROW_MAP_HEIGHT = 240;
-const MAP_INSETS = {top: 24};
 
 export function TrackHero({track, analysis, hasFailed, photos, onOpenMap}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const height = useIsNarrowWindow() ? NARROW_MAP_HEIGHT : MAP_HEIGHT;
+  const isNarrow = useIsNarrowWindow();
+  const height = isNarrow ? NARROW_MAP_HEIGHT : MAP_HEIGHT;
   const {formatDate, formatHours, formatKilometers, formatNumber} = useFormatters();
 
+  const date = formatDate(getTrackDateMs(track), 'full');
   const movingTimeMin = track.movingTimeS === null ? null : track.movingTimeS / 60;
   const figures = [
     {label: t('tracks.figures.distance'), unit: 'km', value: formatKilometers(track.distanceM)},
@@ -48,7 +49,6 @@ export function TrackHero({track, analysis, hasFailed, photos, onOpenMap}) {
         track={track}
         analysis={analysis}
         photos={photos}
-        insets={MAP_INSETS}
         isInteractive={false}
         onPress={onOpenMap}
       />
@@ -58,10 +58,10 @@ export function TrackHero({track, analysis, hasFailed, photos, onOpenMap}) {
   return (
     <HeroCard media={<View style={[styles.media, {height}]}>{renderMap()}</View>}>
       <View style={styles.titles}>
-        <AppText variant="captionStrong" color="textSecondary">
-          {`${formatDate(getTrackDateMs(track), 'full')} · ${t(`tracks.source.${track.source}`)}`}
+        <AppText variant={isNarrow ? 'tiny' : 'captionStrong'} color="textSecondary">
+          {`${date} · ${t(`tracks.source.${track.source}`)}`}
         </AppText>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant={isNarrow ? 'rowTitle' : 'heading'}>
           {track.name}
         </AppText>
       </View>

@@ -39,9 +39,10 @@ export function TrackList({tracks, bottomInset, onOpen, onDelete}) {
 function MonthHeading({date}) {
   const styles = useStyles();
   const {formatDate} = useFormatters();
+  const month = formatDate(date, 'monthAndYear');
   return (
     <AppText role="heading" variant="overline" color="textSecondary" style={styles.month}>
-      {formatDate(date, 'monthAndYear')}
+      {month}
     </AppText>
   );
 }

@@ -47,13 +47,13 @@ export const TrackRow = memo(function TrackRowContent({track, onPress, onDelete}
         style={({pressed}) => [styles.row, pressed && styles.pressed]}
         onPress={() => onPress(track)}
       >
-        <TrackShape shape={track.shape} size={isNarrow ? 68 : 84} />
+        <TrackShape shape={track.shape} size={isNarrow ? 68 : 84} isPoint={track.distanceM === 0} />
         <View style={styles.texts}>
-          <AppText variant={isNarrow ? 'bodyStrong' : 'rowTitle'} numberOfLines={isNarrow ? 4 : 2}>
+          <AppText variant={isNarrow ? 'bodyStrong' : 'rowTitle'} numberOfLines={4}>
             {name}
           </AppText>
           <AppText variant="caption" color="textSecondary">
-            {origin.join(' · ')}
+            {origin.join(isNarrow ? '\n' : ' · ')}
           </AppText>
           <View style={styles.figures}>
             <AppText variant="bodyStrong">{distance}</AppText>
@@ -64,8 +64,10 @@ export const TrackRow = memo(function TrackRowContent({track, onPress, onDelete}
             >
               {duration}
             </AppText>
-            <Count icon={SledMark} count={rideCount} />
-            <Count icon={Camera} count={photoCount} />
+            <View style={styles.counts}>
+              <Count icon={SledMark} count={rideCount} />
+              <Count icon={Camera} count={photoCount} />
+            </View>
           </View>
         </View>
       </Pressable>
@@ -101,7 +103,7 @@ const useStyles = createStyleHook(({colors, radii, shadows, spacing}) => ({
     ...shadows.card,
   },
   pressed: {backgroundColor: colors.inset},
-  texts: {flex: 1, gap: 2},
+  texts: {flex: 1, gap: 2, paddingVertical: spacing.xs},
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -110,5 +112,6 @@ const useStyles = createStyleHook(({colors, radii, shadows, spacing}) => ({
     marginTop: spacing.xs,
   },
   duration: {flexGrow: 1},
+  counts: {flexDirection: 'row', gap: spacing.md},
   count: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
 }));

@@ -3,11 +3,13 @@ import Svg, {Path} from 'react-native-svg';
 import {SHAPE_SIZE} from '../../domain/tracks/trackShape';
 import {createStyleHook, useTheme} from '../../theme';
 
+const LINE_WIDTH = 4.5;
+const POINT_DIAMETER = 22;
 const MARGIN = 22;
 const VIEW_BOX = [-MARGIN, -MARGIN, SHAPE_SIZE + 2 * MARGIN, SHAPE_SIZE + 2 * MARGIN].join(' ');
 
 /** A track's outline on a square tile of `size` points. */
-export function TrackShape({shape, size}) {
+export function TrackShape({shape, size, isPoint}) {
   const {colors} = useTheme();
   const styles = useStyles();
   return (
@@ -17,7 +19,7 @@ export function TrackShape({shape, size}) {
           d={shape}
           fill="none"
           stroke={colors.accentText}
-          strokeWidth={4.5}
+          strokeWidth={isPoint ? POINT_DIAMETER : LINE_WIDTH}
           strokeLinecap="round"
           strokeLinejoin="round"
         />

@@ -71,7 +71,12 @@ export function TracksScreen({navigation}) {
         <ScrollView
           contentContainerStyle={[styles.empty, {paddingBottom: buttonBottom + touchTargets.glove}]}
         >
-          <EmptyState icon={Route} title={t('tracks.empty')} message={t('tracks.emptyHint')} />
+          <EmptyState
+            icon={Route}
+            title={t('tracks.empty')}
+            actionLabel={t('tracks.emptyAction')}
+            onAction={handleRecord}
+          />
         </ScrollView>
       );
     }
