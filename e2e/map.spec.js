@@ -101,6 +101,7 @@ test('zooms in on a pressed cluster', async ({app, page}) => {
 test.describe('without a connection', () => {
   /** Restarts offline, and returns the list of requests that still try to reach the API. */
   async function relaunchOffline(app, page) {
+    app.allowConsoleMessage(/^Unable to load glyph range/);
     const blockedUrls = [];
     await page.route(`${process.env.E2E_API_URL}/**`, route => {
       blockedUrls.push(route.request().url());

@@ -27,6 +27,9 @@ export async function createMapResources({offlineMaps, fetch}) {
     Promise.all(Object.entries(MAP_ICONS).map(loadIcon)),
   ]);
 
+  // Stands in for MapLibre Native's ambient cache, until the next launch.
+  const viewedResources = new Map();
+
   async function fetchBytes(url, signal) {
     const response = await fetch(url, {signal}).catch(error => {
       throw signal.aborted ? error : new Error(`${REQUEST_ERROR_PREFIX}: ${error.message}`);
@@ -34,14 +37,16 @@ export async function createMapResources({offlineMaps, fetch}) {
     if (!response.ok) {
       throw new Error(`${REQUEST_ERROR_PREFIX} with status ${response.status}`);
     }
-    return response.arrayBuffer();
+    return new Uint8Array(await response.arrayBuffer());
   }
 
   maplibre.addProtocol(PROTOCOL, async (request, {signal}) => {
     const url = new URL(request.url.slice(PROTOCOL_PREFIX.length)).href;
+    const bytes =
+      offlineMaps.readResource(url) ?? viewedResources.get(url) ?? (await fetchBytes(url, signal));
+    viewedResources.set(url, bytes);
     // maplibre-gl transfers the buffer to its worker, so it gets a copy.
-    const storedBuffer = offlineMaps.readResource(url)?.slice().buffer;
-    return {data: storedBuffer ?? (await fetchBytes(url, signal))};
+    return {data: bytes.slice().buffer};
   });
 
   return {maplibre, icons, transformRequest: url => ({url: `${PROTOCOL_PREFIX}${url}`})};
