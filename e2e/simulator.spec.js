@@ -50,6 +50,16 @@ test('moves the pager to its second page on a swipe', async ({app, page}) => {
   await expect(pager.locator('img').nth(1)).toBeInViewport({ratio: 0.99});
 });
 
+test('moves the pager to its second page on a drag of the mouse', async ({app, page}) => {
+  const pager = page.getByTestId('pager');
+  await app.open({server: 'fixture'});
+  await app.openRun('Zirbenweg');
+
+  await pager.dragTo(pager, {sourcePosition: {x: 300, y: 150}, targetPosition: {x: 100, y: 150}});
+
+  await expect(pager.locator('img').nth(1)).toBeInViewport({ratio: 0.99});
+});
+
 test.describe('at 130% text size', () => {
   test.use({textScale: 1.3});
 

@@ -1,9 +1,12 @@
 import {Children, useLayoutEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
+const MIN_DRAG_DISTANCE_PX = 40;
+
 export function Pager({initialIndex = 0, onIndexChange, style, children}) {
   const scrollViewRef = useRef(null);
   const indexRef = useRef(initialIndex);
+  const dragStartXRef = useRef(0);
 
   useLayoutEffect(() => {
     const element = scrollViewRef.current.getScrollableNode();
@@ -18,8 +21,21 @@ export function Pager({initialIndex = 0, onIndexChange, style, children}) {
     }
   }
 
+  function handleMouseDown({clientX}) {
+    dragStartXRef.current = clientX;
+  }
+
+  // A browser scrolls by touch, but not by a drag of the mouse.
+  function handleMouseUp({clientX}) {
+    const distancePx = dragStartXRef.current - clientX;
+    if (Math.abs(distancePx) >= MIN_DRAG_DISTANCE_PX) {
+      const element = scrollViewRef.current.getScrollableNode();
+      element.scrollBy({left: Math.sign(distancePx) * element.clientWidth, behavior: 'smooth'});
+    }
+  }
+
   return (
-    <View style={style}>
+    <View style={style} onMouseDown={handleMouseDown} onMouseUp={handleMouseUp}>
       <ScrollView
         ref={scrollViewRef}
         testID="pager"
