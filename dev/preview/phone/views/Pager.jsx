@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   content: {width: '100%', height: '100%'},
   page: {width: '100%', scrollSnapAlign: 'start', scrollSnapStop: 'always'},
   // The phone's pager stretches each page's root view to its own size.
-  pageContent: {position: 'absolute', inset: 0, display: 'grid'},
+  pageContent: {position: 'absolute', inset: 0, display: 'grid', alignContent: 'stretch'},
 });
