@@ -119,8 +119,10 @@ def _describe_database_error(settings: Settings, error: Exception) -> str:
     url = settings.sqlalchemy_url
     address = url.set(drivername="postgresql", query={}).render_as_string(hide_password=True)
     driver_error = getattr(error, "orig", error)
-    if isinstance(driver_error, UndefinedTable):
-        return f"The database at {address} has no tables yet; run kufe-admin migrate."
+    # A failed connection has no SQLSTATE, so a missing database shows only in the message.
+    is_missing = f'database "{url.database}" does not exist' in str(driver_error)
+    if is_missing or isinstance(driver_error, UndefinedTable):
+        return f"The database at {address} is not set up yet; run kufe-admin migrate."
     reason = str(driver_error).partition("\n")[0].rpartition("failed: ")[2]
     return f"Cannot use the database at {address} ({reason}); start PostgreSQL or set DATABASE_URL."
 

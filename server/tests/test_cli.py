@@ -44,6 +44,13 @@ def test_show_region_prints_the_id(database_url):
     assert run_admin_command(database_url, "show-region").stdout == "test\n"
 
 
+def test_asks_for_the_migration_when_the_database_is_missing():
+    with reserve_database_url() as url:
+        result = run_admin_command(url, "show-region")
+
+    assert result.stderr.endswith("run kufe-admin migrate.\n")
+
+
 def test_asks_for_the_migration_when_tables_are_missing():
     with reserve_database_url() as url:
         create_missing_database(url)
