@@ -102,7 +102,9 @@ export function createBrowserMap(container, initialProps, {maplibre, icons, tran
 
   // A hidden screen has no size to fit the camera to, so the move waits for the next resize.
   function applyCamera() {
-    if (props.camera !== appliedCamera && container.clientHeight > 0) {
+    const hasSize =
+      container.clientHeight === map.getCanvas().clientHeight && container.clientHeight > 0;
+    if (props.camera !== appliedCamera && hasSize) {
       const duration = appliedCamera ? props.camera.durationMs : 0;
       appliedCamera = props.camera;
       moveCamera(map, props.camera, duration);

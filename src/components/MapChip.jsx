@@ -2,8 +2,8 @@ import {View} from 'react-native';
 import {createStyleHook, useTheme} from '../theme';
 import {AppText} from './AppText';
 
-/** An ink pill over a map, with a Lucide `icon`, a `text` and optional trailing `children`. */
-export function MapChip({icon: Icon, text, label, children}) {
+/** An ink pill over a map, with a Lucide `icon` and a `text`. `label` is its accessible name. */
+export function MapChip({icon: Icon, text, label}) {
   const {colors} = useTheme();
   const styles = useStyles();
   return (
@@ -12,12 +12,11 @@ export function MapChip({icon: Icon, text, label, children}) {
       <AppText variant="bodyStrong" color="white" aria-label={label} style={styles.text}>
         {text}
       </AppText>
-      {children}
     </View>
   );
 }
 
-const useStyles = createStyleHook(({colors, radii, shadows, spacing, touchTargets}) => ({
+const useStyles = createStyleHook(({colors, isDark, radii, shadows, spacing, touchTargets}) => ({
   chip: {
     flexShrink: 1,
     minHeight: touchTargets.small,
@@ -27,6 +26,9 @@ const useStyles = createStyleHook(({colors, radii, shadows, spacing, touchTarget
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
     backgroundColor: colors.ink,
+    // The night map is as dark as the ink.
+    borderWidth: isDark ? 1 : 0,
+    borderColor: colors.border,
     ...shadows.floating,
   },
   text: {flexShrink: 1, fontVariant: ['tabular-nums']},

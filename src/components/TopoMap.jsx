@@ -1,8 +1,9 @@
 import {useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useMapCamera} from '../hooks/useMapCamera';
 import {useMapColors} from '../hooks/useMapOverlays';
+import {useMeasuredHeight} from '../hooks/useMeasuredHeight';
 import {MAP_ICONS} from '../map/mapIcons';
 import {createMapStyle} from '../map/style/createMapStyle';
 import {useServices} from '../services/ServicesContext';
@@ -51,10 +52,11 @@ export function TopoMap({
   const colors = useMapColors();
   const styles = useStyles();
   const region = useSelector(selectRegion);
+  const [height, onLayout] = useMeasuredHeight(useWindowDimensions().height);
 
   const shownBounds = bounds ?? region?.bounds ?? ALPS_BOUNDS;
   const shownFocus = useMemo(() => focus ?? {bounds: shownBounds}, [focus, shownBounds]);
-  const {camera, holdCamera} = useMapCamera(shownFocus, insets);
+  const {camera, holdCamera} = useMapCamera(shownFocus, insets, height);
   const tilesetVersion = useSelector(state =>
     selectTilesetVersion(state, {runId, position: getFocusCenter(shownFocus)}),
   );
@@ -69,7 +71,12 @@ export function TopoMap({
   }
 
   return (
-    <View role="group" aria-label={label} style={[styles.map, {backgroundColor: colors.snow}]}>
+    <View
+      role="group"
+      aria-label={label}
+      style={[styles.map, {backgroundColor: colors.snow}]}
+      onLayout={onLayout}
+    >
       <views.MapView
         mapStyle={mapStyle}
         icons={MAP_ICONS}

@@ -1,9 +1,11 @@
 import {useMemo, useState} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
+import {clamp} from '../domain/clamp';
 
-const EDGE_PADDING = 28;
-// Also clears the attribution.
-const BOTTOM_PADDING = 44;
+const MAX_EDGE_PADDING = 36;
+// Of the height between the insets, so that a small phone keeps most of it for the content.
+const EDGE_PADDING_RATIO = 0.1;
+const SIDE_PADDING = 28;
 const MOVE_DURATION_MS = 700;
 
 /**
@@ -12,22 +14,23 @@ const MOVE_DURATION_MS = 700;
  *
  * @param {{bounds: number[]}|{center: {lat: number, lon: number}, zoom?: number}} focus Memoized.
  */
-export function useMapCamera(focus, {top = 0, bottom = 0}) {
+export function useMapCamera(focus, {top = 0, bottom = 0}, mapHeight) {
   const isMotionReduced = useReducedMotion();
   const [held, setHeld] = useState(null);
+  const edge = clamp((mapHeight - top - bottom) * EDGE_PADDING_RATIO, 0, MAX_EDGE_PADDING);
 
   const fittedCamera = useMemo(
     () => ({
       ...focus,
       padding: {
-        top: Math.round(top) + EDGE_PADDING,
-        right: EDGE_PADDING,
-        bottom: Math.round(bottom) + BOTTOM_PADDING,
-        left: EDGE_PADDING,
+        top: Math.round(top + edge),
+        right: SIDE_PADDING,
+        bottom: Math.round(bottom + edge),
+        left: SIDE_PADDING,
       },
       durationMs: isMotionReduced ? 0 : MOVE_DURATION_MS,
     }),
-    [focus, top, bottom, isMotionReduced],
+    [focus, top, bottom, edge, isMotionReduced],
   );
 
   const camera = held?.focus === focus ? held.camera : fittedCamera;

@@ -18,7 +18,7 @@ import {EmptyMap} from './EmptyMap';
 import {MapHeader} from './MapHeader';
 import {useRunSelection} from './useRunSelection';
 
-const OVERVIEW_MARGIN_M = 1000;
+const OVERVIEW_MARGIN_M = 400;
 const OWN_POSITION_ZOOM = 12;
 const ESTIMATED_HEADER_HEIGHT = 90;
 const ESTIMATED_CALLOUT_HEIGHT = 128;

@@ -64,16 +64,18 @@ export function ProgressCard({name, route, runId, navigationState, isCompact}) {
 
   return (
     <HeroCard>
-      <View style={styles.titleLine}>
-        <AppText role="heading" variant="rowTitle" numberOfLines={1} style={styles.name}>
-          {name}
-        </AppText>
-        {phase ? (
-          <AppText variant="overline" color={phase === 'finished' ? 'success' : 'textSecondary'}>
-            {t(`map.navigation.phase.${phase}`)}
+      {isCompact ? null : (
+        <View style={styles.titleLine}>
+          <AppText role="heading" variant="rowTitle" numberOfLines={1} style={styles.name}>
+            {name}
           </AppText>
-        ) : null}
-      </View>
+          {phase ? (
+            <AppText variant="overline" color={phase === 'finished' ? 'success' : 'textSecondary'}>
+              {t(`map.navigation.phase.${phase}`)}
+            </AppText>
+          ) : null}
+        </View>
+      )}
       <FigureRow figures={figures} />
       {hasProfile ? (
         <View style={styles.profile}>

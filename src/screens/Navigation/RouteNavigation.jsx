@@ -7,7 +7,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../../components/Button';
 import {FollowMap} from '../../components/FollowMap';
 import {MapChip} from '../../components/MapChip';
-import {RecordingBanner} from '../../components/RecordingBanner';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useLiveTrackPoints} from '../../hooks/useLiveTrackPoints';
 import {useLocationFix} from '../../hooks/useLocationFix';
@@ -22,7 +21,7 @@ import {useRouteNavigation} from './useRouteNavigation';
 
 const STALE_FIX_AGE_MS = 20_000;
 const STALE_CHECK_INTERVAL_MS = 5000;
-// Below this height the map needs the room more than a second button or a tall profile does.
+// Below this height the map needs the room more than the title or a second button does.
 const SHORT_WINDOW_HEIGHT = 700;
 const ESTIMATED_HEADER_HEIGHT = 120;
 const ESTIMATED_CARD_HEIGHT = 290;
@@ -88,7 +87,6 @@ export function RouteNavigation({target: {name, route, overlays, runId}, onEnd})
           isStale={isStale}
           navigationState={navigationState}
         />
-        {location.isGranted ? <RecordingBanner /> : null}
       </View>
       <View
         style={[styles.card, {paddingBottom: Math.max(insets.bottom, spacing.sm)}]}
