@@ -68,6 +68,8 @@ test('compass', async ({app, page, device, capture}) => {
 
   await page.getByRole('button', {name: app.t('common.location.allow')}).click();
   await captureState('compass', 'tools.compass.trueNorth');
+  await page.getByText(app.t('tools.compass.trueNorth')).scrollIntoViewIfNeeded();
+  await capture('compass-figures');
 
   await device.setState({compass: {calibrationLevel: 'low', headingAccuracyDeg: 45}});
   await captureState('compass-calibration', 'tools.calibration.title');

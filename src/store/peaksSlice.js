@@ -28,16 +28,30 @@ export function refreshPeaks() {
   return async (dispatch, getState, services) => {
     const {database} = services;
     try {
-      const {region} = await readCatalogMeta(database);
+      const catalogMeta = await readCatalogMeta(database);
+      if (catalogMeta === null) {
+        return;
+      }
       const etag = (await readPeakMeta(database))?.etag;
       const response = await fetchResource(services, {path: '/peaks', schema: zPeakList, etag});
       if (response !== null) {
-        const meta = {etag: response.etag, bounds: region.bounds};
+        const meta = {etag: response.etag, bounds: catalogMeta.region.bounds};
         await replacePeaks(database, meta, response.data.peaks);
         dispatch(peaksReplaced());
       }
     } catch {
       // The cached or bundled peaks stay usable, and the next catalog refresh tries again.
+    }
+  };
+}
+
+/** Repeats a download that failed after the catalog's succeeded. */
+export function refreshPeaksIfMissing() {
+  return async (dispatch, getState, {database, network}) => {
+    // An unreadable cache counts as a missing one.
+    const meta = await readPeakMeta(database).catch(() => null);
+    if (meta === null && (await network.checkIsConnected())) {
+      await dispatch(refreshPeaks());
     }
   };
 }

@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Path, Rect} from 'react-native-svg';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {createStyleHook, useTheme} from '../../theme';
 import {AppText} from '../AppText';
 
@@ -16,6 +17,7 @@ export function CalibrationHint({isWaiting = false}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
+  const scale = useIsNarrowWindow() ? 0.7 : 1;
   const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
 
   useEffect(() => {
@@ -31,7 +33,13 @@ export function CalibrationHint({isWaiting = false}) {
   }
   return (
     <View role="alert" style={styles.hint}>
-      <Svg aria-hidden width={76} height={48} viewBox="0 0 76 48" style={styles.drawing}>
+      <Svg
+        aria-hidden
+        width={76 * scale}
+        height={48 * scale}
+        viewBox="0 0 76 48"
+        style={styles.drawing}
+      >
         <Path
           d="M38 24C48 6 73 6 73 24S48 42 38 24 3 6 3 24s25 18 35 0Z"
           fill="none"

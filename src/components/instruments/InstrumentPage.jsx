@@ -1,5 +1,6 @@
 import {useBottomTabBarHeight} from '@react-navigation/bottom-tabs';
 import {View} from 'react-native';
+import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {createStyleHook, InverseTheme} from '../../theme';
 import {FocusedStatusBar} from '../FocusedStatusBar';
 import {ScreenHeader} from '../ScreenHeader';
@@ -8,6 +9,8 @@ import {ScreenHeader} from '../ScreenHeader';
 export function InstrumentPage({title, headerAction, backdrop, children}) {
   const styles = useStyles();
   const tabBarHeight = useBottomTabBarHeight();
+  useKeepAwake();
+
   return (
     <InverseTheme>
       <View style={[styles.page, {paddingBottom: tabBarHeight}]}>

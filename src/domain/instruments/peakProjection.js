@@ -6,23 +6,25 @@ import {MAX_BEARING_OFFSET_DEG} from './peakSightings';
 const LONG_SIDE_FIELD_OF_VIEW_DEG = 67;
 const PICTURE_ASPECT_RATIO = 4 / 3;
 
+const FADE_DISTANCE_PX = 12;
+
 const MAX_HEADING_CORRECTION_DEG = 45;
 const MAX_PITCH_CORRECTION_DEG = 15;
 
 /**
- * @typedef {{widthPx: number, heightPx: number, focalLengthPx: number}} Viewport
+ * @typedef {{widthPx: number, heightPx: number, headerHeightPx: number, focalLengthPx: number}} Viewport
  * @typedef {{headingDeg: number, pitchDeg: number}} Alignment A correction of the camera's pose.
  */
 
 /**
- * Describes a portrait camera picture that is cropped to fill a view.
+ * Describes a portrait camera picture that is cropped to fill a view, whose top a header covers.
  *
  * @returns {Viewport}
  */
-export function createViewport(widthPx, heightPx) {
+export function createViewport(widthPx, heightPx, headerHeightPx = 0) {
   const longSidePx = Math.max(heightPx, widthPx * PICTURE_ASPECT_RATIO);
   const focalLengthPx = longSidePx / 2 / Math.tan(toRadians(LONG_SIDE_FIELD_OF_VIEW_DEG / 2));
-  return {widthPx, heightPx, focalLengthPx};
+  return {widthPx, heightPx, headerHeightPx, focalLengthPx};
 }
 
 /** Returns the alignment that moves the labels by a drag of `{dx, dy}` pixels. */
@@ -69,14 +71,38 @@ function projectBox(label, pose, {widthPx, heightPx, focalLengthPx}) {
   };
 }
 
+function rollPoint(x, y, pose, viewport) {
+  const roll = toRadians(pose.rollDeg);
+  const offsetX = x - viewport.widthPx / 2;
+  const offsetY = y - viewport.heightPx / 2;
+  return {
+    x: viewport.widthPx / 2 + offsetX * Math.cos(roll) + offsetY * Math.sin(roll),
+    y: viewport.heightPx / 2 - offsetX * Math.sin(roll) + offsetY * Math.cos(roll),
+  };
+}
+
+// A label fades as its summit or its center reaches a side of the view, and under the header. A
+// hard limit would make it blink with the tremor of a hand.
+function computeOpacity({label, left, top, summitX, summitY}, pose, viewport) {
+  const summit = rollPoint(summitX, summitY, pose, viewport);
+  const topCenter = rollPoint(left + label.widthPx / 2, top, pose, viewport);
+  const clearancePx = Math.min(
+    Math.min(summit.x, topCenter.x),
+    viewport.widthPx - Math.max(summit.x, topCenter.x),
+    topCenter.y + FADE_DISTANCE_PX - viewport.headerHeightPx,
+  );
+  return clamp(clearancePx / FADE_DISTANCE_PX, 0, 1);
+}
+
 /**
- * Computes one frame: the labels within ±30° of the heading that can reach the view. Coordinates
+ * Computes one frame: the labels within ±30° of the heading that are in the view. Coordinates
  * are those of a level camera. Rotate them about the view's center by `-pose.rollDeg`.
  *
  * @param {import('./peakLabelLayout').PeakLabel[]} labels
  * @param {import('./orientation').CameraPose} pose
  * @param {Viewport} viewport
- * @returns {{label: object, left: number, top: number, summitX: number, summitY: number}[]}
+ * @returns {{label: object, left: number, top: number, summitX: number, summitY: number,
+ *   opacity: number}[]}
  */
 export function projectPeakLabels(labels, pose, viewport) {
   const halfDiagonalPx = Math.hypot(viewport.widthPx, viewport.heightPx) / 2;
@@ -91,16 +117,21 @@ export function projectPeakLabels(labels, pose, viewport) {
       label,
       ...projectBox(label, pose, viewport),
       ...projectSummit(label.sighting, pose, viewport),
-    }));
+    }))
+    .map(projection => ({...projection, opacity: computeOpacity(projection, pose, viewport)}))
+    .filter(projection => projection.opacity > 0);
 }
 
-/** Returns the labelled sightings within ±30° of `headingDeg` that lie beyond each side edge. */
+/** Returns the labelled sightings within ±30° of `headingDeg` whose label has left each side. */
 export function findEdgeSightings(labels, headingDeg, viewport) {
   const halfViewDeg = toDegrees(Math.atan(viewport.widthPx / 2 / viewport.focalLengthPx));
   const edges = {left: [], right: []};
-  for (const {sighting} of labels) {
+  for (const {sighting, leftDeg, widthPx} of labels) {
     const offsetDeg = computeTurnDeg(headingDeg, sighting.bearingDeg);
-    if (Math.abs(offsetDeg) > halfViewDeg && Math.abs(offsetDeg) <= MAX_BEARING_OFFSET_DEG) {
+    const centerDeg = leftDeg + toDegrees(widthPx / 2 / viewport.focalLengthPx);
+    const centerOffsetDeg = computeTurnDeg(headingDeg, centerDeg);
+    const isOutside = Math.max(Math.abs(offsetDeg), Math.abs(centerOffsetDeg)) > halfViewDeg;
+    if (isOutside && Math.abs(offsetDeg) <= MAX_BEARING_OFFSET_DEG) {
       edges[offsetDeg < 0 ? 'left' : 'right'].push(sighting);
     }
   }

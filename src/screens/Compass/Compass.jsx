@@ -42,7 +42,7 @@ export function Compass() {
   const size = Math.min(width * MAX_ROSE_WIDTH_RATIO, height * MAX_ROSE_HEIGHT_RATIO);
   const north = t(isTrueNorth ? 'tools.compass.trueNorth' : 'tools.compass.magneticNorth');
   const figures = [
-    {label: t('tools.accuracy'), value: isReady ? `±${accuracyDeg}°` : formatNumber(null)},
+    {label: t('tools.compass.accuracy'), value: isReady ? `±${accuracyDeg}°` : formatNumber(null)},
     {label: t('tools.altitude'), unit: 'm', value: formatNumber(fix?.altM ?? null)},
     {label: t('tools.compass.north'), value: isReady ? north : formatNumber(null)},
   ];
@@ -51,7 +51,7 @@ export function Compass() {
 
   return (
     <>
-      <View style={styles.stage}>
+      <View style={[styles.stage, !isReady && styles.waiting]}>
         <CompassRose size={size} headingDeg={headingDeg ?? 0} marker={marker}>
           <HeadingReadout headingDeg={headingDeg} fontSize={size * READOUT_FONT_RATIO} />
         </CompassRose>
@@ -91,4 +91,5 @@ function HeadingReadout({headingDeg, fontSize}) {
 const useStyles = createStyleHook(() => ({
   // The corners of the turning dial reach beyond the page.
   stage: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+  waiting: {opacity: 0.35},
 }));

@@ -9,7 +9,6 @@ import {InstrumentPage} from '../../components/instruments/InstrumentPage';
 import {MissingFixState} from '../../components/instruments/MissingFixState';
 import {showToast} from '../../components/showToast';
 import {useFormatters} from '../../hooks/useFormatters';
-import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {useLocationFix} from '../../hooks/useLocationFix';
 import {useServices} from '../../services/ServicesContext';
 import {createStyleHook} from '../../theme';
@@ -26,7 +25,6 @@ export function EmergencyScreen() {
   const {links, share} = useServices();
   const location = useLocationFix();
   const nearestRun = useNearestRun();
-  useKeepAwake();
   const {fix} = location;
 
   function handleCall() {
@@ -74,7 +72,14 @@ export function EmergencyScreen() {
   );
 }
 
-const useStyles = createStyleHook(({spacing}) => ({
-  footer: {gap: spacing.sm, paddingHorizontal: spacing.page, paddingVertical: spacing.sm},
+const useStyles = createStyleHook(({colors, spacing}) => ({
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.inset,
+  },
   note: {textAlign: 'center'},
 }));

@@ -12,6 +12,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useNow} from '../../hooks/useNow';
 import {describePosition} from './describePosition';
 
+const AXES = ['latitude', 'longitude'];
 const MAX_LIVE_FIX_AGE_MS = 5000;
 const MAX_CURRENT_FIX_AGE_MS = 60_000;
 const COORDINATE_FONT_RATIO = 0.115;
@@ -29,7 +30,7 @@ export function PositionDetails({fix, nearestRun}) {
       ? t('tools.emergency.justNow')
       : formatters.formatAge(fix.timestampMs, nowMs);
   const facts = [
-    {icon: Crosshair, label: t('tools.accuracy'), value: description.accuracy},
+    {icon: Crosshair, label: t('tools.emergency.accuracy'), value: description.accuracy},
     {icon: Clock, label: t('tools.emergency.measured'), value: age},
     {icon: Mountain, label: t('tools.altitude'), value: description.altitude},
   ];
@@ -47,7 +48,7 @@ export function PositionDetails({fix, nearestRun}) {
         <Banner icon={Clock} tone="warning" message={t('tools.emergency.stale', {age})} />
       ) : null}
       <Card>
-        {['latitude', 'longitude'].map(axis => (
+        {AXES.map(axis => (
           <View key={axis}>
             <AppText variant="caption" color="textSecondary">
               {t(`tools.emergency.${axis}`)}

@@ -59,7 +59,7 @@ const useStyles = createStyleHook(({colors, spacing}) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs + 1,
     borderRadius: spacing.md,
-    backgroundColor: colors.tabBar,
+    backgroundColor: colors.card,
   },
   left: {alignSelf: 'flex-start', flexDirection: 'row'},
   right: {alignSelf: 'flex-end', flexDirection: 'row-reverse'},

@@ -8,14 +8,19 @@ import {useServices} from '../../services/ServicesContext';
 import {useTheme} from '../../theme';
 import {PeakOverlay} from './PeakOverlay';
 
-const HEADER_SCRIM_HEIGHT = 96;
+const HEADER_HEIGHT = 56;
+const SCRIM_FADE_HEIGHT = 40;
 
 /** The camera picture with the peaks' labels. It fills the screen. */
 export const PeakCamera = memo(function PeakCameraContent({sightings, hasAltitude, onUnavailable}) {
   const {views} = useServices();
   const isActive = useIsScreenActive();
   const [{width, height}, setSize] = useState(useWindowDimensions());
-  const viewport = useMemo(() => createViewport(width, height), [width, height]);
+  const headerHeight = useSafeAreaInsets().top + HEADER_HEIGHT;
+  const viewport = useMemo(
+    () => createViewport(width, height, headerHeight),
+    [headerHeight, height, width],
+  );
 
   function handleLayout({nativeEvent: {layout}}) {
     if (layout.width > 0 && layout.height > 0) {
@@ -30,16 +35,15 @@ export const PeakCamera = memo(function PeakCameraContent({sightings, hasAltitud
         style={StyleSheet.absoluteFill}
         onUnavailable={onUnavailable}
       />
-      <HeaderScrim width={width} />
+      <HeaderScrim width={width} height={headerHeight + SCRIM_FADE_HEIGHT} />
       <PeakOverlay sightings={sightings} viewport={viewport} hasAltitude={hasAltitude} />
     </View>
   );
 });
 
 /** Keeps the white title readable against sky and snow. */
-function HeaderScrim({width}) {
+function HeaderScrim({width, height}) {
   const {colors} = useTheme();
-  const height = useSafeAreaInsets().top + HEADER_SCRIM_HEIGHT;
   return (
     <Svg aria-hidden width={width} height={height} style={styles.scrim}>
       <Defs>

@@ -3,6 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import List from 'lucide-react-native/icons/list';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
 import {InstrumentContent} from '../../components/instruments/InstrumentContent';
@@ -11,6 +12,7 @@ import {MissingFixState} from '../../components/instruments/MissingFixState';
 import {usePeakSightings} from '../../hooks/usePeakSightings';
 import {usePermission} from '../../hooks/usePermission';
 import {useRecentFix} from '../../hooks/useRecentFix';
+import {refreshPeaksIfMissing} from '../../store/peaksSlice';
 import {ListNotice} from './ListNotice';
 import {PeakCamera} from './PeakCamera';
 import {PeakList} from './PeakList';
@@ -33,6 +35,7 @@ function useCameraPermission(isNeeded) {
 
 export function PeakFinderScreen() {
   const {t} = useTranslation();
+  const dispatch = useDispatch();
   const location = useRecentFix();
   const sightings = usePeakSightings(location.fix);
   const hasCompass = useHasCompass();
@@ -41,6 +44,10 @@ export function PeakFinderScreen() {
   const [hasCamera, setHasCamera] = useState(true);
   const [prefersList, setPrefersList] = useState(false);
   const handleCameraUnavailable = useCallback(() => setHasCamera(false), []);
+
+  useEffect(() => {
+    dispatch(refreshPeaksIfMissing());
+  }, [dispatch]);
 
   const title = t('tools.peakFinder.title');
   if (location.fix !== null && sightings === null) {

@@ -1,6 +1,7 @@
 import {screen, within} from '@testing-library/react-native';
 import {createFix} from '../../../dev/testing/factories';
 import {createPeak} from '../../../dev/testing/peakFactories';
+import {renderApp} from '../../../dev/testing/renderApp';
 import {openTool, renderTool} from '../../../dev/testing/renderTool';
 
 const PEAKS = [
@@ -47,6 +48,14 @@ describe('the camera view', () => {
     expect(await screen.findByTestId('right-edge-peaks')).toHaveTextContent(/Randhorn/);
   });
 
+  it('names a peak at bearing 10° for a heading of 350°', async () => {
+    const peaks = [createPeak({name: 'Zehnerkopf', bearingDeg: 10})];
+
+    await renderPeakFinder({peaks, pose: {...FACING_NORTH, headingDeg: 350}});
+
+    expect(await screen.findByText('Zehnerkopf')).toBeOnTheScreen();
+  });
+
   it.each([
     [{pitchDeg: 10}, 'Hold the phone upright'],
     [{pitchDeg: 60}, 'Tilt up to see the summits'],
@@ -67,6 +76,19 @@ describe('the camera view', () => {
     await openTool(user, 'Peak finder');
 
     expect(await listNames('peak-label')).toContain('Nordspitze');
+  });
+
+  it('repeats a download of the peaks that failed at launch', async () => {
+    const {device, user} = await renderApp({
+      peaks: [{name: 'Invalid'}],
+      pose: FACING_NORTH,
+      permissions: {location: 'granted'},
+    });
+    device.server.setPeaks(PEAKS);
+
+    await openTool(user, 'Peak finder');
+
+    expect(await screen.findByText('Nordspitze')).toBeOnTheScreen();
   });
 
   it('labels bundled summits before any download', async () => {

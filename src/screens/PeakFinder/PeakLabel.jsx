@@ -11,6 +11,7 @@ const CHARACTER_WIDTH_PX = 7.2;
 const MIN_TEXT_WIDTH_PX = 92;
 const MAX_TEXT_WIDTH_PX = 170;
 const PADDING_PX = {horizontal: 9, vertical: 5};
+const CORNER_RADIUS_PX = 12;
 const SUMMIT_DOT_SIZE_PX = 10;
 
 /** Estimates a label's size from its name. The label is drawn at this size, and its text fitted. */
@@ -24,20 +25,31 @@ export function measurePeakLabel(peak, fontScale) {
   };
 }
 
+// The line is vertical unless perspective has moved the summit out from under its label.
+function computeLeaderStyle({label, left, top, summitX, summitY}) {
+  const startX = clamp(summitX, left + CORNER_RADIUS_PX, left + label.widthPx - CORNER_RADIUS_PX);
+  const startY = top + label.heightPx;
+  const lengthPx = Math.hypot(summitX - startX, summitY - startY);
+  return {
+    left: (startX + summitX) / 2,
+    top: (startY + summitY - lengthPx) / 2,
+    height: lengthPx,
+    transform: [{rotate: `${Math.atan2(startX - summitX, summitY - startY)}rad`}],
+  };
+}
+
 /** Draws one result of `projectPeakLabels`: the label, its leader line and the summit's dot. */
-export function PeakLabel({projection: {label, left, top, summitX, summitY}}) {
+export function PeakLabel({projection}) {
   const styles = useStyles();
-  const bottom = top + label.heightPx;
+  const {label, left, top, summitX, summitY, opacity} = projection;
   return (
     <>
-      <View
-        style={[styles.leader, {left: summitX, top: bottom, height: Math.max(0, summitY - bottom)}]}
-      />
-      <View style={[styles.dot, {left: summitX, top: summitY}]} />
+      <View style={[styles.leader, computeLeaderStyle(projection), {opacity}]} />
+      <View style={[styles.dot, {left: summitX, top: summitY, opacity}]} />
       <View
         accessible
         testID="peak-label"
-        style={[styles.label, {left, top, width: label.widthPx, height: label.heightPx}]}
+        style={[styles.label, {left, top, width: label.widthPx, height: label.heightPx, opacity}]}
       >
         <LabelText sighting={label.sighting} />
       </View>
@@ -65,8 +77,8 @@ const LabelText = memo(function LabelTextContent({sighting}) {
   );
 });
 
-const useStyles = createStyleHook(({colors, shadows, spacing}) => ({
-  leader: {position: 'absolute', width: 2, marginLeft: -1, backgroundColor: colors.tabBar},
+const useStyles = createStyleHook(({colors, shadows}) => ({
+  leader: {position: 'absolute', width: 2, marginLeft: -1, backgroundColor: colors.card},
   dot: {
     position: 'absolute',
     width: SUMMIT_DOT_SIZE_PX,
@@ -82,7 +94,7 @@ const useStyles = createStyleHook(({colors, shadows, spacing}) => ({
     position: 'absolute',
     justifyContent: 'center',
     paddingHorizontal: PADDING_PX.horizontal,
-    borderRadius: spacing.md,
-    backgroundColor: colors.tabBar,
+    borderRadius: CORNER_RADIUS_PX,
+    backgroundColor: colors.card,
   },
 }));

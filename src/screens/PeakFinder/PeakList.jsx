@@ -1,8 +1,9 @@
+import {FlashList} from '@shopify/flash-list';
 import Binoculars from 'lucide-react-native/icons/binoculars';
 import Navigation from 'lucide-react-native/icons/navigation-2';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {EmptyState} from '../../components/EmptyState';
 import {CalibrationHint} from '../../components/instruments/CalibrationHint';
@@ -14,6 +15,9 @@ import {useSteadyHeading} from '../../hooks/useSteadyHeading';
 import {createStyleHook, useTheme} from '../../theme';
 import {HeadingPanel} from './HeadingPanel';
 import {useSightingFormatter} from './useSightingFormatter';
+
+// Turning replaces the rows, so there is no row whose position should be kept.
+const SCROLL_ANCHORING = {disabled: true};
 
 /** Lists the peaks within ±30° of the heading, or all of them without one, below `notice`. */
 export function PeakList({sightings, notice}) {
@@ -42,11 +46,10 @@ export function PeakList({sightings, notice}) {
     </View>
   );
 
-  // FlashList throws when a row reports its layout after the data has shrunk, as it does on a turn.
   return (
-    <FlatList
+    <FlashList
       data={rows}
-      windowSize={3}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyExtractor={sighting => sighting.peak.id}
       renderItem={({item}) => <PeakRow sighting={item} headingDeg={headingDeg} />}
       contentContainerStyle={styles.list}
@@ -85,7 +88,7 @@ function PeakRow({sighting, headingDeg}) {
 }
 
 const useStyles = createStyleHook(({colors, radii, spacing}) => ({
-  list: {flexGrow: 1, paddingHorizontal: spacing.page, paddingVertical: spacing.sm},
+  list: {paddingHorizontal: spacing.page, paddingVertical: spacing.sm},
   header: {gap: spacing.sm, paddingBottom: spacing.xs},
   row: {
     flexDirection: 'row',

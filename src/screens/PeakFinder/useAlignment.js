@@ -22,12 +22,13 @@ export function useAlignment(viewport) {
 
   return {
     alignment,
-    isAligned: alignment !== NO_ALIGNMENT,
+    isAligned: alignment.headingDeg !== 0 || alignment.pitchDeg !== 0,
     resetAlignment: () => setAlignment(NO_ALIGNMENT),
     responderProps: {
       onStartShouldSetResponder: () => true,
       onResponderGrant: handleGrant,
       onResponderMove: handleMove,
+      onResponderRelease: handleMove,
     },
   };
 }

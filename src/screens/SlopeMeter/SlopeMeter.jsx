@@ -63,16 +63,6 @@ export function SlopeMeter() {
   return (
     <>
       <SlopeReadout slopeDeg={heldDeg ?? slopeDeg} isHeld={isHeld} />
-      {zero ? (
-        <Banner
-          icon={Crosshair}
-          message={t('tools.slopeMeter.zeroActive', {
-            offset: formatNumber(computeSlopeDeg(zero, null), 1),
-          })}
-          actionLabel={t('tools.slopeMeter.resetZero')}
-          onAction={() => saveZero(null)}
-        />
-      ) : null}
       <View style={styles.actions}>
         <Button
           label={t('tools.slopeMeter.setZero')}
@@ -90,6 +80,16 @@ export function SlopeMeter() {
           onPress={handleToggleHold}
         />
       </View>
+      {zero ? (
+        <Banner
+          icon={Crosshair}
+          message={t('tools.slopeMeter.zeroActive', {
+            offset: formatNumber(computeSlopeDeg(zero, null), 1),
+          })}
+          actionLabel={t('tools.slopeMeter.resetZero')}
+          onAction={() => saveZero(null)}
+        />
+      ) : null}
       <AppText variant="caption" color="textSecondary" style={styles.caution}>
         {t('tools.slopeMeter.caution')}
       </AppText>

@@ -37,7 +37,13 @@ export function ToolCard({route, title, caption, children}) {
       >
         {title}
       </AppText>
-      <AppText variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.75}
+      >
         {caption}
       </AppText>
     </Touchable>

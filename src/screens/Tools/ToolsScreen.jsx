@@ -9,7 +9,7 @@ import {ScreenTitle} from '../../components/ScreenTitle';
 import {Touchable} from '../../components/Touchable';
 import {ROUTES} from '../../navigation/routes';
 import {createStyleHook, InverseTheme, useTheme} from '../../theme';
-import {AltimeterCard, CompassCard, PeakFinderCard, SlopeMeterCard} from './toolCards';
+import {AltimeterCard, CompassCard, PeakFinderCard, SlopeMeterCard} from './InstrumentCards';
 
 export function ToolsScreen({navigation}) {
   const {t} = useTranslation();

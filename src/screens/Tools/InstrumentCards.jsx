@@ -7,6 +7,7 @@ import {filterSightingsAhead} from '../../domain/instruments/peakSightings';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useHeading} from '../../hooks/useHeading';
 import {useHeadingFormatter} from '../../hooks/useHeadingFormatter';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {usePeakSightings} from '../../hooks/usePeakSightings';
 import {useRecentFix} from '../../hooks/useRecentFix';
 import {useSteadyHeading} from '../../hooks/useSteadyHeading';
@@ -66,16 +67,18 @@ export function PeakFinderCard() {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {formatMeters} = useFormatters();
+  const isNarrow = useIsNarrowWindow();
   const sightings = usePeakSightings(useRecentFix().fix);
   const {headingDeg, isReliable} = useHeading();
   const steadyHeadingDeg = useSteadyHeading(headingDeg);
   const peak =
     sightings && isReliable ? filterSightingsAhead(sightings, steadyHeadingDeg)[0]?.peak : null;
+  const describePeak = () => (isNarrow ? peak.name : `${peak.name} ${formatMeters(peak.altM)}`);
   return (
     <ToolCard
       route={ROUTES.peakFinder}
       title={t('tools.peakFinder.title')}
-      caption={peak ? `${peak.name} ${formatMeters(peak.altM)}` : t('tools.peakFinder.teaser')}
+      caption={peak ? describePeak() : t('tools.peakFinder.teaser')}
     >
       <Svg viewBox={VIEW_BOX} {...usePreviewSize()}>
         <AreaCurve points={RIDGE_POINTS} bottom={110} />
