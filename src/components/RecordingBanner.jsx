@@ -7,7 +7,11 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {usePermission} from '../hooks/usePermission';
-import {batteryNoticeDismissed, selectRecording} from '../store/recordingSlice';
+import {
+  batteryNoticeDismissed,
+  foregroundNoticeDismissed,
+  selectRecording,
+} from '../store/recordingSlice';
 import {useTheme} from '../theme';
 import {Banner} from './Banner';
 
@@ -17,8 +21,13 @@ const BANNERS = {
   locationUnavailable: {icon: MapPinOff, tone: 'warning'},
   weakSignal: {icon: Satellite, tone: 'warning'},
   recovered: {icon: ShieldCheck, tone: 'success'},
-  foregroundOnly: {icon: Smartphone, tone: 'warning', opensSettings: true},
-  battery: {icon: BatteryWarning, tone: 'warning'},
+  foregroundOnly: {
+    icon: Smartphone,
+    tone: 'warning',
+    opensSettings: true,
+    dismissAction: foregroundNoticeDismissed(),
+  },
+  battery: {icon: BatteryWarning, tone: 'warning', dismissAction: batteryNoticeDismissed()},
 };
 
 /** Returns the key of the most urgent banner, or undefined. */
@@ -30,7 +39,7 @@ function chooseBanner(recording, isLocationGranted, signal) {
     locationUnavailable: isRecording && signal?.isUnavailable,
     weakSignal: isRecording && signal?.quality === 'poor',
     recovered: recording.isRecovered,
-    foregroundOnly: recording.mode === 'foreground',
+    foregroundOnly: recording.mode === 'foreground' && !recording.isForegroundNoticeDismissed,
     battery: recording.batteryNotice === 'visible',
   };
   return Object.keys(conditions).find(key => conditions[key]);
@@ -46,7 +55,7 @@ export function RecordingBanner({signal}) {
   if (key === undefined) {
     return null;
   }
-  const {icon, tone, opensSettings} = BANNERS[key];
+  const {icon, tone, opensSettings, dismissAction} = BANNERS[key];
 
   return (
     <Banner
@@ -56,7 +65,7 @@ export function RecordingBanner({signal}) {
       actionLabel={opensSettings ? t('common.openSettings') : null}
       style={shadows.floating}
       onAction={openSettings}
-      onDismiss={key === 'battery' ? () => dispatch(batteryNoticeDismissed()) : null}
+      onDismiss={dismissAction ? () => dispatch(dismissAction) : null}
     />
   );
 }

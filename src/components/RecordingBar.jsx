@@ -1,6 +1,7 @@
 import {useSelector} from 'react-redux';
 import {selectOpenTrack} from '../store/recordingSlice';
 import {createStyleHook, InverseTheme} from '../theme';
+import {ForegroundKeepAwake} from './ForegroundKeepAwake';
 import {RecordingSummary} from './RecordingSummary';
 
 /** Shows an open track above the tab bar. */
@@ -10,6 +11,7 @@ export function RecordingBar() {
 
   return track ? (
     <InverseTheme>
+      <ForegroundKeepAwake />
       <RecordingSummary track={track} style={styles.bar} />
     </InverseTheme>
   ) : null;

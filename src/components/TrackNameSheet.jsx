@@ -1,8 +1,9 @@
-import X from 'lucide-react-native/icons/x';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 import {MAX_TRACK_NAME_LENGTH, normalizeTrackName} from '../domain/tracks/trackName';
+import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
 import {createStyleHook, useTheme} from '../theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
@@ -13,11 +14,13 @@ import {Sheet} from './Sheet';
  * Asks for a track's name. If `onSave(name)` rejects, the sheet shows an error. Typed text is kept
  * until it is saved, also while the sheet is closed. `children` are further buttons.
  */
-export function TrackNameSheet({initialName, size, onSave, children, ...sheetProps}) {
+export function TrackNameSheet({overline, initialName, size, onSave, children, ...sheetProps}) {
   const {t} = useTranslation();
   const [draft, setDraft] = useState(null);
   const [error, setError] = useState(null);
   const [isSaving, setIsSaving] = useState(false);
+  // On a small phone, the keyboard leaves room for only the title, the field and Save.
+  const isCompact = useIsKeyboardVisible();
   const text = draft ?? initialName;
 
   function handleChange(nextText) {
@@ -49,12 +52,12 @@ export function TrackNameSheet({initialName, size, onSave, children, ...sheetPro
   const buttons = (
     <>
       <Button label={t('common.save')} size={size} isBusy={isSaving} onPress={handleSave} />
-      {children}
+      {isCompact ? null : children}
     </>
   );
 
   return (
-    <Sheet footer={buttons} {...sheetProps}>
+    <Sheet overline={isCompact ? null : overline} footer={buttons} {...sheetProps}>
       <NameField initialText={text} error={error} onChange={handleChange} onSubmit={handleSave} />
     </Sheet>
   );
@@ -97,7 +100,7 @@ function NameField({initialText, error, onChange, onSubmit}) {
         />
         {text === '' ? null : (
           <IconButton
-            icon={X}
+            icon={CircleX}
             label={t('recording.name.clear')}
             variant="plain"
             color="textSecondary"

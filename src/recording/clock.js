@@ -4,7 +4,7 @@ const MAX_AWAKE_INTERVAL_MS = 10_000;
 
 export const systemClock = {
   getTimeMs: () => Date.now(),
-  getMonotonicTimeMs: () => performance.now(),
+  getMonotonicTimeMs: () => globalThis.performance.now(),
 };
 
 /** Returns a function that tells whether the wall clock was changed since its previous call. */

@@ -17,6 +17,8 @@ const initialState = {
   /** 'pending' until the session's first background start, then 'visible', then 'done'. */
   batteryNotice: 'pending',
   hasExplainedBackground: false,
+  /** Holds for the open track only. */
+  isForegroundNoticeDismissed: false,
   /** The open track comes from an earlier process and has not been resumed yet. */
   isRecovered: false,
 };
@@ -27,6 +29,7 @@ const slice = createSlice({
   reducers: {
     recorderChanged(state, {payload: snapshot}) {
       Object.assign(state, snapshot);
+      state.isForegroundNoticeDismissed &&= snapshot.track !== null;
       state.isRecovered &&= snapshot.track?.state === 'paused';
       if (snapshot.mode === 'background' && state.batteryNotice === 'pending') {
         state.batteryNotice = 'visible';
@@ -40,6 +43,9 @@ const slice = createSlice({
     batteryNoticeDismissed(state) {
       state.batteryNotice = 'done';
     },
+    foregroundNoticeDismissed(state) {
+      state.isForegroundNoticeDismissed = true;
+    },
     backgroundExplained(state) {
       state.hasExplainedBackground = true;
     },
@@ -48,7 +54,8 @@ const slice = createSlice({
 const {recorderChanged, recoveryCompleted} = slice.actions;
 
 export const recordingReducer = slice.reducer;
-export const {backgroundExplained, batteryNoticeDismissed} = slice.actions;
+export const {backgroundExplained, batteryNoticeDismissed, foregroundNoticeDismissed} =
+  slice.actions;
 
 export const selectRecording = state => state.recording;
 

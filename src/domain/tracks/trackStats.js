@@ -18,8 +18,8 @@ export const SPEED_INTERVAL_MS = 5000;
 /** An interval counts as moving if its net displacement reaches this speed. */
 export const MIN_MOVING_SPEED_MPS = 0.2;
 
-/** Returns the state of `addPointToStats` for an empty track. A shallow copy is independent. */
-export function createStatsAccumulator() {
+/** Returns the state of `addPointToStats` for an empty track. */
+function createStatsAccumulator() {
   return {
     pointCount: 0,
     segmentCount: 0,

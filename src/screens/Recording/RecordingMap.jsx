@@ -1,25 +1,22 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {FollowMap} from '../../components/FollowMap';
 import {usePhotoMarkers} from '../../components/usePhotoMarkers';
 import {useLiveTrackOverlays, useRunOverlays} from '../../hooks/useMapOverlays';
 import {useRun} from '../../hooks/useRun';
 import {computeViewBounds} from '../../map/viewBounds';
-import {selectRegion} from '../../store/catalogSlice';
 
 /** The open track, its photos and its linked run around the user's position. */
 export function RecordingMap({track, points, photos, signal, insets}) {
   const {t} = useTranslation();
   const {run} = useRun(track.runId);
-  const region = useSelector(selectRegion);
   const runOverlays = useRunOverlays(run);
   const trackOverlays = useLiveTrackOverlays(points);
   const markers = usePhotoMarkers(photos);
   // The array keeps its identity while it grows, so this is not computed again for each point.
   const boundsWithoutFix = useMemo(
-    () => computeViewBounds(points) ?? computeViewBounds(run?.geometry ?? []) ?? region?.bounds,
-    [points, region, run],
+    () => computeViewBounds(points) ?? computeViewBounds(run?.geometry ?? []),
+    [points, run],
   );
 
   return (
@@ -27,8 +24,9 @@ export function RecordingMap({track, points, photos, signal, insets}) {
       label={t('recording.mapLabel')}
       fix={signal.fix}
       isStale={signal.quality === 'none'}
-      bounds={boundsWithoutFix ?? null}
-      insets={insets}
+      bounds={boundsWithoutFix}
+      // The overview of the region may lie under the top controls, or it would shrink to a dot.
+      insets={signal.fix || boundsWithoutFix ? insets : {bottom: insets.bottom}}
       overlays={[...runOverlays, ...trackOverlays]}
       markers={markers}
       runId={track.runId}

@@ -28,7 +28,13 @@ export function RecordingPanel({track, altM, photoCount, onStop}) {
   const isRecording = track.state === 'recording';
   const hasSegment = useSelector(state => selectRecording(state).lastPointAtMs !== null);
   const shownState = isRecording && !hasSegment ? 'waiting' : track.state;
-  const StopControl = isNarrow ? IconButton : Button;
+  const stopProps = {
+    icon: Square,
+    label: t('recording.stop'),
+    variant: 'secondary',
+    size: 'glove',
+    onPress: onStop,
+  };
   const figures = [
     {label: t('recording.distance'), unit: 'km', value: formatKilometers(track.distanceM, 2)},
     {label: t('recording.ascent'), unit: 'm', value: formatNumber(track.ascentM)},
@@ -64,13 +70,7 @@ export function RecordingPanel({track, altM, photoCount, onStop}) {
           ) : null}
         </IconButton>
         <PauseButton hasLabel isRecording={isRecording} style={styles.pause} />
-        <StopControl
-          icon={Square}
-          label={t('recording.stop')}
-          variant="secondary"
-          size="glove"
-          onPress={onStop}
-        />
+        {isNarrow ? <IconButton isFilled {...stopProps} /> : <Button {...stopProps} />}
       </View>
     </HeroCard>
   );

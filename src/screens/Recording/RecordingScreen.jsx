@@ -4,13 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
+import {ForegroundKeepAwake} from '../../components/ForegroundKeepAwake';
 import {IconButton} from '../../components/IconButton';
 import {RecordingBanner} from '../../components/RecordingBanner';
-import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {useLiveTrackPoints} from '../../hooks/useLiveTrackPoints';
 import {useMeasuredHeight} from '../../hooks/useMeasuredHeight';
 import {useTrackPhotos} from '../../hooks/useTrackPhotos';
-import {selectOpenTrack, selectRecording} from '../../store/recordingSlice';
+import {selectOpenTrack} from '../../store/recordingSlice';
 import {createStyleHook, useTheme} from '../../theme';
 import {GpsIndicator} from './GpsIndicator';
 import {RecordingMap} from './RecordingMap';
@@ -42,7 +42,6 @@ function RecordingView({track, points, onMinimize}) {
   const styles = useStyles();
   const {spacing} = useTheme();
   const safeArea = useSafeAreaInsets();
-  const isForegroundOnly = useSelector(state => selectRecording(state).mode === 'foreground');
   const photos = useTrackPhotos(track.id);
   const signal = useGpsSignal();
   const stopFlow = useStopFlow(track);
@@ -51,7 +50,7 @@ function RecordingView({track, points, onMinimize}) {
 
   return (
     <View style={styles.screen}>
-      {isForegroundOnly ? <KeepAwake /> : null}
+      <ForegroundKeepAwake />
       <RecordingMap
         track={track}
         points={points}
@@ -85,12 +84,6 @@ function RecordingView({track, points, onMinimize}) {
       <StopSheets track={track} hasPhotos={photos?.length > 0} stopFlow={stopFlow} />
     </View>
   );
-}
-
-// A display that turns off would interrupt a recording that runs only in the foreground.
-function KeepAwake() {
-  useKeepAwake();
-  return null;
 }
 
 const useStyles = createStyleHook(({colors, spacing}) => ({

@@ -125,6 +125,20 @@ describe('permissions', () => {
     expect(device.getEffects()).toMatchObject({isKeptAwake: true, backgroundNotification: null});
   });
 
+  it('keeps the display on after the foreground notice is dismissed', async () => {
+    const {device, press, pressRecordNew} = await renderRecorderApp({
+      permissions: {location: 'granted'},
+    });
+    await pressRecordNew();
+    await press('Only while on screen');
+    await screen.findByText(FOREGROUND_WARNING);
+
+    await press('Close');
+
+    expect(screen.queryByText(FOREGROUND_WARNING)).toBeNull();
+    expect(device.getEffects().isKeptAwake).toBe(true);
+  });
+
   it('warns about the battery only on the first background start of a session', async () => {
     const {press, pressRecordNew} = await renderRecording();
     expect(screen.getByText(BATTERY_WARNING)).toBeOnTheScreen();

@@ -1,0 +1,12 @@
+import {useSyncExternalStore} from 'react';
+import {Keyboard} from 'react-native';
+
+function subscribeToKeyboard(listener) {
+  const eventNames = ['keyboardDidShow', 'keyboardDidHide'];
+  const subscriptions = eventNames.map(eventName => Keyboard.addListener(eventName, listener));
+  return () => subscriptions.forEach(subscription => subscription.remove());
+}
+
+export function useIsKeyboardVisible() {
+  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+}
