@@ -189,6 +189,31 @@ test('detail with a long name or unknown figures', async ({app, device, page, ca
   await capture('track-detail-route-facts');
 });
 
+test('photos too large for an e-mail', async ({app, device, page, capture}) => {
+  await openWithTracks({app, device, page});
+  await findTrackRow(page, FAMILY_DAY).click();
+  await waitForMapIdle(page);
+  await page.evaluate(() => {
+    window.simulator.runtime.services.files.getSize = async () => 15_000_000;
+  });
+
+  await pressButton({app, page}, 'tracks.email.action');
+  await page.getByText(app.t('tracks.email.photosTooLarge.title')).waitFor();
+  await capture('track-email-photos-too-large');
+});
+
+test('unreadable points', async ({app, device, page, capture}) => {
+  await openWithTracks({app, device, page});
+  await page.evaluate(() => {
+    window.simulator.runtime.services.database.executeQuery = () =>
+      Promise.reject(new Error('I/O'));
+  });
+
+  await findTrackRow(page, FAMILY_DAY).click();
+  await page.getByText(app.t('tracks.map.loadFailed')).waitFor();
+  await capture('track-detail-unreadable');
+});
+
 test('backup', async ({app, device, page, capture}) => {
   const fixtures = {app, device, page};
   await openWithTracks(fixtures);

@@ -7,7 +7,7 @@ import {createTrackPoints} from '../../../dev/testing/trackPoints';
 import {RefusedFileError} from '../../domain/RefusedFileError';
 import {deleteTrackData} from './trackDeletion';
 
-// A longer campaign: FUZZ_SEED=7 FUZZ_RUN_COUNT=5000 npx jest mutationFuzzer
+// The environment variables select a longer campaign; see docs/files.md.
 const FUZZ_OPTIONS = {
   seed: Number(process.env.FUZZ_SEED ?? 20270109),
   numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 250),

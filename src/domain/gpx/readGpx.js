@@ -5,6 +5,7 @@ import {GpxCollector} from './GpxCollector';
 import {parseGpxSlice} from './parseGpxSlice';
 
 const DECODING_PROGRESS_SHARE = 0.15;
+const POINT_TAG = /<(trkpt|rtept)\s/;
 const PREFIXED_ROOT = /<(\w+):gpx[\s>]/;
 const MAX_PROLOG_LENGTH = 4096;
 
@@ -46,6 +47,10 @@ export async function readGpx({name: fileName, sizeBytes, readBytes}, onProgress
     onProgress(fraction * DECODING_PROGRESS_SHARE),
   );
   const text = removeGpxPrefix(decodedText);
+  // Any other kind of file would be one large slice, which blocks the thread for seconds.
+  if (!POINT_TAG.test(text)) {
+    throw new RefusedFileError('noTrack', 'The file has no trkpt or rtept element.');
+  }
 
   const collector = new GpxCollector();
   let slice = {endIndex: 0, openTags: []};

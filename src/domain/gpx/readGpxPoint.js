@@ -8,7 +8,7 @@ const MAX_ALTITUDE_M = 9998;
 
 const STANDARD_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{3})?Z$/;
 const DATE_TIME =
-  /^\s*(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d{1,3})?)?)\d*\s*(?:Z|UTC|([+-]\d\d):?(\d\d)?)?\s*$/i;
+  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d{1,3})?)?)\d* ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
 const LEADING_FIELDS = /^\s*(?:<ele>([^<]*)<\/ele>\s*)?(?:<time>([^<]*)<\/time>)?/;
 const FIELD_TAG = /<(?:ele|time)[\s>]/;
 const MAX_PLAIN_CONTENT_LENGTH = 2000;
@@ -26,7 +26,7 @@ function parseNumber(text, min, max) {
 
 /** Returns `text` in the one format that `Date.parse` must support. No offset means UTC in GPX. */
 function normalizeTime(text) {
-  const match = DATE_TIME.exec(text);
+  const match = DATE_TIME.exec(text.trim());
   if (match === null) {
     return '';
   }
