@@ -1,6 +1,8 @@
 import {createRouteFixes} from '../../dev/testing/factories';
+import {formatGpx} from '../../dev/testing/gpxDocuments';
 import {expect, test} from '../support/fixtures';
 import {queryMapFeatures, setMapView, waitForMapIdle} from '../support/mapQueries';
+import {importFile} from '../support/trackFlows';
 
 const TIME = '2027-01-15T14:50:00+01:00';
 const GRANTED = {time: TIME, permissions: {location: 'granted', backgroundLocation: 'granted'}};
@@ -34,6 +36,13 @@ test('map tab', async ({app, device, page, capture}) => {
   await app.open({time: TIME});
   await app.openTab(app.t('common.tabs.map'));
   await captureMap('map', 'run-start');
+
+  await press('runs.filters.title');
+  await page.getByRole('checkbox', {name: app.t('runs.filters.isFavorite')}).click();
+  await page.getByRole('button', {name: app.t('common.close')}).click();
+  await waitForMapIdle(page);
+  await capture('map-no-match');
+  await press('runs.filters.clear');
 
   await app.openTab(app.t('common.tabs.runs'));
   await openLongRun(app);
@@ -113,6 +122,30 @@ test('navigation on the run', async ({app, device, page, capture}) => {
   await device.setTimeMs((await device.getTimeMs()) + 60_000);
   await page.getByText(app.t('map.navigation.stale', {time: ''}).slice(0, 12)).waitFor();
   await captureMap('navigation-stale', 'position-dot');
+});
+
+test('navigation along a track', async ({app, device, page, capture}) => {
+  const {press, captureMap} = createSteps({app, page, capture});
+  await app.open({...GRANTED, position: null});
+  const {geometry} = (await app.fetchCatalog()).runs[0];
+  const points = geometry.map(({lat, lon}) => ({
+    lat,
+    lon,
+    altM: null,
+    timeMs: null,
+    segmentIndex: 0,
+  }));
+  const name = 'Mondscheinrodeln vom Großen Zirmkopf mit Oma, Opa und Cousin';
+  await importFile(
+    {app, device, page},
+    {name: 'plan.gpx', content: await formatGpx({name, points})},
+  );
+  await press('tracks.follow');
+  await device.setPosition(toFixPosition(geometry[3], 30));
+  await captureMap('navigation-track', 'position-dot');
+
+  await device.setPosition(toFixPosition(geometry.at(-1)));
+  await captureMap('navigation-finished', 'position-dot');
 });
 
 test('saving a run', async ({app, device, page, capture}) => {

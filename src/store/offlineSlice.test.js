@@ -1,7 +1,8 @@
 import {createTestServices} from '../../dev/testing/createTestServices';
 import {createCatalog} from '../../dev/testing/factories';
+import {replaceCatalog} from '../data/database/catalogRepository';
 import {migrateDatabase} from '../data/database/migrations';
-import {loadCachedCatalog, refreshCatalog} from './catalogSlice';
+import {loadCachedCatalog} from './catalogSlice';
 import {createStore} from './createStore';
 import {
   cancelDownload,
@@ -40,19 +41,23 @@ async function launch(device) {
   };
 }
 
+async function storeCatalog({services, dispatch}, tilesetVersion) {
+  const {version, region, runs} = createCatalog({region: {tilesetVersion}});
+  const meta = {version, region, etag: null, fetchedAt: new Date().toISOString()};
+  await replaceCatalog(services.database, meta, runs);
+  await dispatch(loadCachedCatalog());
+}
+
 async function installApp() {
   const app = await launch(createTestServices().device);
-  await app.dispatch(refreshCatalog());
+  await storeCatalog(app, 'tileset-1');
   return app;
 }
 
 async function installAppWithOutdatedRun() {
   const app = await installApp();
   await app.dispatch(saveRun(RUN_ID));
-  app.device.server.setCatalog(
-    createCatalog({version: 'catalog-2', region: {tilesetVersion: 'tileset-2'}}),
-  );
-  await app.dispatch(refreshCatalog());
+  await storeCatalog(app, 'tileset-2');
   return app;
 }
 
@@ -103,7 +108,7 @@ describe('saving', () => {
   it("refuses a style whose tiles are not on the app's server", async () => {
     const {dispatch, services} = await installApp();
     const style = {sources: {base: {tiles: ['http://origin.test/tiles/{z}/{x}/{y}.pbf']}}};
-    jest.spyOn(services.http, 'fetch').mockResolvedValueOnce(Response.json(style));
+    jest.spyOn(services.http, 'fetch').mockImplementation(async () => Response.json(style));
     expect(await dispatch(saveRun(RUN_ID))).toBe('failed');
   });
 

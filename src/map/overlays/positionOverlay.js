@@ -42,6 +42,7 @@ export function createPositionLayers(colors) {
       }),
       filter: ['has', 'headingDeg'],
     },
+    createIconLayer('position-clearance', SLOTS.position, {'icon-image': 'clearance'}),
     ...createDiscLayers('position-dot', {beforeId: SLOTS.position, radius: 9, color}, colors),
   ];
 }

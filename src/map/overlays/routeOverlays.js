@@ -48,7 +48,7 @@ export function createEndMarkerOverlay(id, markers, startColor, colors) {
 }
 
 /** Builds the line to follow, with arrows that point from its first point to its last. */
-export function createRouteLineOverlay(points, colors) {
+function createRouteLineOverlay(points, colors) {
   const lineOptions = {color: colors.runLine, casingSlot: SLOTS.route, lineSlot: SLOTS.route};
   return {
     id: 'route',

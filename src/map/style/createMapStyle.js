@@ -1,5 +1,5 @@
 import {SLOTS_ABOVE_LABELS, SLOTS_BELOW_LABELS} from '../layerSlots';
-import {createLabelLayers} from './labelLayers';
+import {createLineLabelLayers, createPointLabelLayers} from './labelLayers';
 import {createTerrainLayers} from './terrainLayers';
 import {createTransportLayers} from './transportLayers';
 
@@ -41,8 +41,9 @@ export function createMapStyle({serverUrl, tilesetVersion, colors}) {
     layers: assignBaseSource([
       ...createTerrainLayers(colors),
       ...createTransportLayers(colors),
+      ...createLineLabelLayers(colors),
       ...createSlotLayers(SLOTS_BELOW_LABELS),
-      ...createLabelLayers(colors),
+      ...createPointLabelLayers(colors),
       ...createSlotLayers(SLOTS_ABOVE_LABELS),
     ]),
   };

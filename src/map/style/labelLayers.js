@@ -16,9 +16,8 @@ const MOVABLE_LAYOUT = {
 
 const ALONG_LINE_LAYOUT = {'symbol-placement': 'line', 'symbol-spacing': 320, 'text-size': 11};
 
-/** Builds the label layers, lowest priority first. */
-export function createLabelLayers(colors) {
-  const createLabelLayer = (id, {sourceLayer, color, layout, paint, ...zoomRangeAndFilter}) => ({
+function createLabelLayer(id, colors, {sourceLayer, color, layout, paint, ...zoomRangeAndFilter}) {
+  return {
     id,
     type: 'symbol',
     'source-layer': sourceLayer,
@@ -31,10 +30,13 @@ export function createLabelLayers(colors) {
       'text-halo-blur': 0.4,
       ...paint,
     },
-  });
+  };
+}
 
+/** Builds the labels that run along lines, lowest priority first. */
+export function createLineLabelLayers(colors) {
   return [
-    createLabelLayer('contour-label', {
+    createLabelLayer('contour-label', colors, {
       sourceLayer: 'contour',
       minzoom: 12.5,
       filter: IS_INDEX_CONTOUR,
@@ -48,40 +50,46 @@ export function createLabelLayers(colors) {
       },
       paint: {'text-halo-width': 0.8},
     }),
-    createLabelLayer('waterway-label', {
+    createLabelLayer('waterway-label', colors, {
       sourceLayer: 'waterway',
       minzoom: 13,
       color: colors.waterLabel,
       layout: {...ALONG_LINE_LAYOUT, 'text-letter-spacing': 0.06, 'text-offset': [0, -0.7]},
     }),
-    createLabelLayer('road-label', {
+    createLabelLayer('road-label', colors, {
       sourceLayer: 'transportation_name',
       minzoom: 15,
       filter: matchProperty('class', ['primary', 'secondary', 'tertiary', 'minor']),
       color: colors.minorLabel,
       layout: ALONG_LINE_LAYOUT,
     }),
-    createLabelLayer('lift-label', {
+    createLabelLayer('lift-label', colors, {
       sourceLayer: 'transportation_name',
       minzoom: 13,
       filter: IS_CABLE_LIFT,
       color: colors.placeLabel,
       layout: {...ALONG_LINE_LAYOUT, 'text-offset': [0, -0.9]},
     }),
-    createLabelLayer('lake-label', {
+  ];
+}
+
+/** Builds the labels of places, huts and peaks, lowest priority first. */
+export function createPointLabelLayers(colors) {
+  return [
+    createLabelLayer('lake-label', colors, {
       sourceLayer: 'water_name',
       minzoom: 11,
       color: colors.waterLabel,
       layout: {'text-size': 11, 'text-letter-spacing': 0.06, 'text-max-width': 7},
     }),
-    createLabelLayer('hamlet-label', {
+    createLabelLayer('hamlet-label', colors, {
       sourceLayer: 'place',
       minzoom: 12,
       filter: matchProperty('class', ['hamlet', 'suburb']),
       color: colors.minorLabel,
       layout: {...MOVABLE_LAYOUT, 'text-size': interpolateByZoom([12, 11], [16, 13])},
     }),
-    createLabelLayer('hut-label', {
+    createLabelLayer('hut-label', colors, {
       sourceLayer: 'poi',
       minzoom: 13,
       filter: matchProperty('subclass', ['alpine_hut', 'wilderness_hut', 'restaurant']),
@@ -97,7 +105,7 @@ export function createLabelLayers(colors) {
         'icon-optional': true,
       },
     }),
-    createLabelLayer('peak-label', {
+    createLabelLayer('peak-label', colors, {
       sourceLayer: 'mountain_peak',
       minzoom: 8.5,
       filter: ['all', ['has', 'name'], ['has', 'ele'], ['!=', ['get', 'class'], 'saddle']],
@@ -113,7 +121,7 @@ export function createLabelLayers(colors) {
         'symbol-sort-key': ['-', 0, ['to-number', ['get', 'ele']]],
       },
     }),
-    createLabelLayer('village-label', {
+    createLabelLayer('village-label', colors, {
       sourceLayer: 'place',
       minzoom: 9.5,
       filter: matchProperty('class', ['village']),
@@ -124,7 +132,7 @@ export function createLabelLayers(colors) {
         'text-size': interpolateByZoom([10, 11], [15, 15]),
       },
     }),
-    createLabelLayer('town-label', {
+    createLabelLayer('town-label', colors, {
       sourceLayer: 'place',
       filter: matchProperty('class', ['city', 'town']),
       color: colors.placeLabel,

@@ -30,15 +30,21 @@ async function downloadPack({styleUrl, bounds, minZoom, maxZoom}, {signal, onPro
   );
 
   try {
-    while (!signal.aborted && errorMessage === null) {
+    for (;;) {
       const status = await pack.status();
+      if (errorMessage !== null) {
+        throw new Error(`Offline pack download failed: ${errorMessage}`);
+      }
       // Android calls a pack with no known resources complete.
       if (status.state === 'complete' && status.completedResourceCount > 0) {
         return {packId: pack.id, sizeBytes: status.completedResourceSize};
       }
+      // Checked last, because a timeout can expire while the pack completes in the background.
+      if (signal.aborted) {
+        throw new Error('Offline pack download was aborted');
+      }
       await waitForPollInterval();
     }
-    throw new Error(`Offline pack download stopped: ${errorMessage ?? 'aborted'}`);
   } catch (error) {
     // MapLibre retries a failed resource forever unless the pack is deleted.
     await deletePack(pack.id);

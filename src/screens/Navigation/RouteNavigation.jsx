@@ -22,7 +22,7 @@ import {useRouteNavigation} from './useRouteNavigation';
 const STALE_FIX_AGE_MS = 20_000;
 const STALE_CHECK_INTERVAL_MS = 5000;
 // Below this height the map needs the room more than the title or a second button does.
-const SHORT_WINDOW_HEIGHT = 700;
+const SHORT_WINDOW_HEIGHT = 640;
 const ESTIMATED_HEADER_HEIGHT = 120;
 const ESTIMATED_CARD_HEIGHT = 290;
 
