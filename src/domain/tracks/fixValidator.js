@@ -67,6 +67,7 @@ export function createFixValidator(notBeforeMs) {
   function isContinuation(fix, lastRejected) {
     const isNearRejectedJump =
       lastRejected?.timestampMs > lastFix.timestampMs &&
+      isReachable(lastRejected, fix) &&
       computeDistanceM(lastRejected, fix) < computeDistanceM(lastFix, fix);
     return isReachable(lastFix, fix) && !isNearRejectedJump;
   }
