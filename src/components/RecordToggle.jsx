@@ -2,6 +2,7 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {useIsNarrowWindow} from '../hooks/useIsNarrowWindow';
 import {selectOpenTrack} from '../store/recordingSlice';
 import {createStyleHook} from '../theme';
 import {Button} from './Button';
@@ -13,13 +14,14 @@ import {useStartRecording} from './useStartRecording';
 export function RecordToggle({runId}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const track = useSelector(selectOpenTrack);
   const {startRecording, permissionSheet} = useStartRecording();
 
   if (track) {
     return (
       <View style={styles.row}>
-        <RecordingSummary track={track} style={styles.summary} />
+        <RecordingSummary track={track} isCompact={isNarrow} style={styles.summary} />
         <PauseButton isRecording={track.state === 'recording'} />
       </View>
     );

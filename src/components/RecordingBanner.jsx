@@ -62,7 +62,7 @@ export function RecordingBanner({signal}) {
       icon={icon}
       tone={tone}
       message={t(`recording.banner.${key}`)}
-      actionLabel={opensSettings ? t('common.openSettings') : null}
+      actionLabel={opensSettings ? t('recording.banner.openSettings') : null}
       style={shadows.floating}
       onAction={openSettings}
       onDismiss={dismissAction ? () => dispatch(dismissAction) : null}

@@ -13,7 +13,7 @@ import {RecordingDot} from './RecordingDot';
 import {Touchable} from './Touchable';
 
 /** The open track's state, time and distance, as a button that opens the Recording screen. */
-export function RecordingSummary({track, style}) {
+export function RecordingSummary({track, isCompact = false, style}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
@@ -41,10 +41,10 @@ export function RecordingSummary({track, style}) {
           {status}
         </AppText>
         <AppText variant="bodyStrong" numberOfLines={1} style={styles.figures}>
-          {figures}
+          {isCompact ? elapsedTime : figures}
         </AppText>
       </View>
-      <ChevronUp size={20} color={colors.textSecondary} />
+      {isCompact ? null : <ChevronUp size={20} color={colors.textSecondary} />}
     </Touchable>
   );
 }
