@@ -1,14 +1,11 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import FileDown from 'lucide-react-native/icons/file-down';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {Button} from '../../components/Button';
-import {selectOpenTrack} from '../../store/recordingSlice';
 
 /** The two ways to get a track. */
-export function AddTrackButtons({onRecord, onImport}) {
+export function AddTrackButtons({hasOpenTrack, onRecord, onImport}) {
   const {t} = useTranslation();
-  const hasOpenTrack = useSelector(state => selectOpenTrack(state) !== null);
   return (
     <>
       <Button

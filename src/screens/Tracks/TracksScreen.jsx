@@ -17,6 +17,7 @@ import {useStartRecording} from '../../components/useStartRecording';
 import {useGpxImport} from '../../hooks/useGpxImport';
 import {ROUTES} from '../../navigation/routes';
 import {useServices} from '../../services/ServicesContext';
+import {selectOpenTrack} from '../../store/recordingSlice';
 import {loadTracks, selectHasTracksLoadFailed, selectTracks} from '../../store/tracksSlice';
 import {createStyleHook, useTheme} from '../../theme';
 import {AddTrackButtons} from './AddTrackButtons';
@@ -31,6 +32,7 @@ export function TracksScreen({navigation}) {
   const tabBarHeight = useBottomTabBarHeight();
   const tracks = useSelector(selectTracks);
   const hasLoadFailed = useSelector(selectHasTracksLoadFailed);
+  const hasOpenTrack = useSelector(state => selectOpenTrack(state) !== null);
   const gpxImport = useGpxImport();
   const {startRecording, permissionSheet} = useStartRecording();
   const [isAddSheetVisible, setIsAddSheetVisible] = useState(false);
@@ -74,7 +76,7 @@ export function TracksScreen({navigation}) {
           <EmptyState
             icon={Route}
             title={t('tracks.empty')}
-            actionLabel={t('tracks.emptyAction')}
+            actionLabel={hasOpenTrack ? null : t('tracks.emptyAction')}
             onAction={handleRecord}
           />
         </ScrollView>
@@ -105,7 +107,13 @@ export function TracksScreen({navigation}) {
       <Sheet
         isVisible={isAddSheetVisible}
         title={t('tracks.add.title')}
-        footer={<AddTrackButtons onRecord={handleRecord} onImport={handleImport} />}
+        footer={
+          <AddTrackButtons
+            hasOpenTrack={hasOpenTrack}
+            onRecord={handleRecord}
+            onImport={handleImport}
+          />
+        }
         onClose={() => setIsAddSheetVisible(false)}
       >
         <AppText color="textSecondary">{t('tracks.add.message')}</AppText>
