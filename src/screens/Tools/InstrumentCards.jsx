@@ -51,12 +51,12 @@ export function AltimeterCard() {
 export function CompassCard() {
   const {t} = useTranslation();
   const formatHeading = useHeadingFormatter();
-  const {headingDeg, isReliable} = useHeading();
+  const {headingDeg, isReliable, isTrueNorth} = useHeading();
   return (
     <ToolCard
       route={ROUTES.compass}
       title={t('tools.compass.title')}
-      caption={isReliable ? formatHeading(headingDeg) : t('tools.compass.teaser')}
+      caption={isReliable && isTrueNorth ? formatHeading(headingDeg) : t('tools.compass.teaser')}
     >
       <CompassRose size={usePreviewSize().height + 8} headingDeg={headingDeg ?? 0} />
     </ToolCard>
