@@ -22,6 +22,7 @@ export async function inspectGpxFile(filePath, onRefusal) {
       throw error;
     }
     onRefusal?.(error.message);
-    return createTrackReport(error.reason, {name: null, ...summarizeTrack([])});
+    const outcome = error.reason === 'tooLarge' ? 'tooLarge' : 'noTrack';
+    return createTrackReport(outcome, {name: null, ...summarizeTrack([])});
   }
 }

@@ -1,7 +1,8 @@
 /** A file whose content or size the app does not accept. `reason` selects the user's message. */
 export class RefusedFileError extends Error {
   /**
-   * @param {'noTrack'|'tooLarge'|'notBackup'|'damagedBackup'|'newerBackup'|'notUnpacked'} reason
+   * @param {'noTrack'|'tooLarge'|'tooMuchOtherData'|'notBackup'|'damagedBackup'|
+   *   'newerBackup'|'notUnpacked'} reason
    * @param {string} message
    * @param {{cause: Error}} [options]
    */

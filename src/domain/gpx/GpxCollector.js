@@ -1,6 +1,10 @@
 import {isContinuation} from './parseGpxSlice';
 import {readGpxPoint} from './readGpxPoint';
-import {filterElements, findText} from './xmlNodes';
+import {filterElements, findText, joinText, parseContent} from './xmlNodes';
+
+function findName(nodes) {
+  return joinText(parseContent(findText(nodes, 'name'))).trim();
+}
 
 /** Gathers the points and the first name of all `trk` elements, or of all `rte` elements. */
 class LineCollector {
@@ -15,7 +19,7 @@ class LineCollector {
   }
 
   addName(nodes) {
-    this.name ||= findText(nodes, 'name');
+    this.name ||= findName(nodes);
   }
 
   addSegment(element, nodes) {
@@ -49,7 +53,7 @@ export class GpxCollector {
     for (const {gpx} of filterElements(nodes, 'gpx')) {
       // GPX 1.0 has no `metadata` element and names the root instead.
       const metadata = filterElements(gpx, 'metadata')[0]?.metadata ?? gpx;
-      this.metadataName ||= findText(metadata, 'name');
+      this.metadataName ||= findName(metadata);
 
       for (const {trk} of filterElements(gpx, 'trk')) {
         this.tracks.addName(trk);

@@ -21,6 +21,9 @@ function collectSlice(collector, text, previousSlice) {
     collector.addSlice(slice.nodes);
     return slice;
   } catch (error) {
+    if (error instanceof RefusedFileError) {
+      throw error;
+    }
     throw new RefusedFileError(
       'noTrack',
       `The XML after index ${previousSlice.endIndex} is unreadable: ${error.message}`,
@@ -47,7 +50,7 @@ export async function readGpx({name: fileName, sizeBytes, readBytes}, onProgress
     onProgress(fraction * DECODING_PROGRESS_SHARE),
   );
   const text = removeGpxPrefix(decodedText);
-  // Any other kind of file would be one large slice, which blocks the thread for seconds.
+  // A large file of another kind must not be refused for its slice length.
   if (!POINT_TAG.test(text)) {
     throw new RefusedFileError('noTrack', 'The file has no trkpt or rtept element.');
   }

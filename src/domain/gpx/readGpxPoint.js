@@ -1,4 +1,4 @@
-import {createXmlParser, findText, getAttributes, joinText} from './xmlNodes';
+import {findText, getAttributes, getUnparsedContent, parseContent} from './xmlNodes';
 
 // Devices without a clock or an altitude write placeholders outside these ranges.
 const MIN_TIME_MS = Date.UTC(1990, 0, 1);
@@ -9,18 +9,17 @@ const MAX_ALTITUDE_M = 9998;
 const STANDARD_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{3})?Z$/;
 const DATE_TIME =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d{1,3})?)?)\d* ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
-const LEADING_FIELDS = /^\s*(?:<ele>([^<]*)<\/ele>\s*)?(?:<time>([^<]*)<\/time>)?/;
+const LEADING_FIELDS = /^\s*(?:<ele>([^<&]*)<\/ele>\s*)?(?:<time>([^<&]*)<\/time>)?/;
 const FIELD_TAG = /<(?:ele|time)[\s>]/;
 const MAX_PLAIN_CONTENT_LENGTH = 2000;
 
-const contentParser = createXmlParser();
-
 /** Returns null unless `text` is a number in the range. Some exporters write a decimal comma. */
 function parseNumber(text, min, max) {
-  if (text === undefined || text.trim() === '') {
-    return null;
+  let value = Number(text);
+  // Blank text also gives 0.
+  if (!value) {
+    value = text?.trim() ? Number(text.replace(',', '.')) : NaN;
   }
-  const value = Number(text.replace(',', '.'));
   return value >= min && value <= max ? value : null;
 }
 
@@ -39,23 +38,20 @@ function parseTimeMs(text = '') {
   return timeMs >= MIN_TIME_MS && timeMs < MAX_TIME_MS ? timeMs : null;
 }
 
-function findFields(nodes) {
-  return {ele: findText(nodes, 'ele'), time: findText(nodes, 'time')};
-}
-
 /** Nearly every point begins with plain `ele` and `time` elements. The rest go to the parser. */
-function readUnparsedFields(content) {
+function readFields(content) {
   const match = LEADING_FIELDS.exec(content);
   const rest = content.slice(match[0].length);
   const isPlain = rest === '' || (rest.length <= MAX_PLAIN_CONTENT_LENGTH && !FIELD_TAG.test(rest));
   if (isPlain) {
     return {ele: match[1], time: match[2]};
   }
-  return findFields(contentParser.parse(`<point>${content}</point>`)[0].point);
+  const nodes = parseContent(content);
+  return {ele: findText(nodes, 'ele'), time: findText(nodes, 'time')};
 }
 
 /**
- * Reads a `trkpt` or `rtept` element, whose content is either parsed or one unparsed text node.
+ * Reads a `trkpt` or `rtept` element whose content is unparsed.
  *
  * @returns {{lat: number, lon: number, altM: number|null, timeMs: number|null}|null}
  *   Null if the element has no valid position.
@@ -67,9 +63,7 @@ export function readGpxPoint(element, tagName) {
   if (lat === null || lon === null) {
     return null;
   }
-  const children = element[tagName];
-  const content = children.length === 1 ? joinText(children) : '';
-  const {ele, time} = content === '' ? findFields(children) : readUnparsedFields(content);
+  const {ele, time} = readFields(getUnparsedContent(element[tagName]));
   return {
     lat,
     lon,

@@ -21,6 +21,8 @@ export function createXmlParser(options) {
   });
 }
 
+const contentParser = createXmlParser();
+
 /** Returns the tag name of an element, or `#text` for a text node. */
 export function getTagName(node) {
   return Object.keys(node).find(key => key !== ATTRIBUTES_KEY);
@@ -34,6 +36,16 @@ export function getAttributes(node) {
 /** Returns the elements named `tagName` among `nodes`. */
 export function filterElements(nodes, tagName) {
   return nodes.filter(node => node[tagName] !== undefined);
+}
+
+/** Returns the unparsed content of a stop node's `childNodes`. */
+export function getUnparsedContent(childNodes) {
+  return childNodes[0][TEXT_KEY];
+}
+
+/** Returns the nodes of the unparsed `content` of a stop node. */
+export function parseContent(content) {
+  return contentParser.parse(`<content>${content}</content>`)[0].content;
 }
 
 /** Returns the concatenated text of the text nodes among `nodes`. */
