@@ -5,11 +5,17 @@ import secrets
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from sqlalchemy import URL
+from sqlalchemy import URL, text
 
 from kufe_server.config import Settings
 from kufe_server.importer.publishing import RegionContent, publish_region
 from kufe_server.migration import MAINTENANCE_DATABASE, connect_database, migrate_database
+
+# DROP DATABASE WITH (FORCE) is denied to an ordinary role while an autovacuum worker is connected.
+TERMINATE_SESSIONS_QUERY = text(
+    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+    " WHERE datname = :name AND usename = current_user"
+)
 
 
 @contextmanager
@@ -21,7 +27,8 @@ def reserve_database_url() -> Iterator[URL]:
     finally:
         with connect_database(url.set(database=MAINTENANCE_DATABASE)) as connection:
             connection.execution_options(isolation_level="AUTOCOMMIT")
-            connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {url.database} WITH (FORCE)")
+            connection.execute(TERMINATE_SESSIONS_QUERY, {"name": url.database})
+            connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {url.database}")
 
 
 @contextmanager
