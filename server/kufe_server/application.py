@@ -34,6 +34,8 @@ def create_application(settings: Settings) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         # The documentation page would load its scripts from a third party.
         docs=None,
+        # The path of a tile request shows where a rider is, so no request is recorded.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     for module in (tiles, catalog, images, style, health):
         application.include_router(module.router)

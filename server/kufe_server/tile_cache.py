@@ -25,13 +25,13 @@ class TileCache:
 
     def __init__(self, database: Database, max_size_bytes: int) -> None:
         self._database = database
-        self._tiles: LRUCache[tuple[str | None, TileKey], VersionedTile] = LRUCache(
+        self._tiles: LRUCache[tuple[str, TileKey], VersionedTile] = LRUCache(
             max_size_bytes, lambda tile: len(tile.content or b"") + ENTRY_OVERHEAD_BYTES
         )
         self._next_batch: TileBatch | None = None
         self._query_lock = asyncio.Lock()
 
-    async def get_tile(self, key: TileKey, requested_version: str | None) -> VersionedTile:
+    async def get_tile(self, key: TileKey, requested_version: str) -> VersionedTile:
         """Return the tile of `requested_version` if it is cached, else the current tile."""
         tile = self._tiles.get((requested_version, key))
         if tile is None:

@@ -26,7 +26,9 @@ async def get_image(
     async with resources.database.open_session() as session:
         content = await find_image_content(session, key)
     if content is None:
-        raise HTTPException(status.HTTP_404_NOT_FOUND, f"No image has the key {key}.")
+        # A CDN keeps a 404 by default, but a lagging standby or the next import may add the key.
+        headers = {"Cache-Control": "no-store"}
+        raise HTTPException(status.HTTP_404_NOT_FOUND, f"No image has the key {key}.", headers)
     return create_cacheable_response(
         request, content, media_type=JPEG_MEDIA_TYPE, version=key, cache_control=CACHE_FOREVER
     )

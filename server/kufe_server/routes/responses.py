@@ -10,6 +10,7 @@ from kufe_server.schemas.status import ErrorMessage
 CACHE_FOREVER = "public, max-age=31536000, immutable"
 CACHE_ONE_DAY = "public, max-age=86400"
 CACHE_AND_REVALIDATE = "public, no-cache"
+CACHE_PRIVATELY = "private, no-cache"
 
 ResponseDescriptions = dict[int | str, dict[str, Any]]
 

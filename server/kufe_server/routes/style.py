@@ -15,6 +15,7 @@ from kufe_server.resources import ResourcesDependency
 from kufe_server.routes.responses import (
     CACHE_AND_REVALIDATE,
     CACHE_ONE_DAY,
+    CACHE_PRIVATELY,
     NOT_MODIFIED,
     UNAVAILABLE,
     create_cacheable_response,
@@ -29,21 +30,28 @@ router = APIRouter(tags=["map"])
 
 @router.get("/style.json", responses=NOT_MODIFIED | UNAVAILABLE)
 async def get_style(
-    request: Request, resources: ResourcesDependency, v: TilesetVersion = None
+    request: Request, resources: ResourcesDependency, v: TilesetVersion = ""
 ) -> Response:
     """Return the MapLibre style. Its tile URLs carry `v`, by default the current version."""
     tileset_version = v
     if not tileset_version:
         async with resources.database.open_session() as session:
             tileset_version = (await get_region(session)).tileset_version
-    server_url = str(resources.settings.public_url or request.base_url)
+
+    if resources.settings.public_url:
+        server_url = str(resources.settings.public_url)
+        cache_control = CACHE_ONE_DAY if v else CACHE_AND_REVALIDATE
+    else:
+        # The URL comes from one client's Host header, so a CDN must not serve it to others.
+        server_url = str(request.base_url)
+        cache_control = CACHE_PRIVATELY
     style = await run_in_threadpool(render_style, server_url, tileset_version)
     return create_cacheable_response(
         request,
         gzip.compress(style, mtime=0),
         media_type="application/json",
         version=compute_content_hash(style),
-        cache_control=CACHE_ONE_DAY if v else CACHE_AND_REVALIDATE,
+        cache_control=cache_control,
         is_gzipped=True,
     )
 

@@ -24,6 +24,21 @@ def test_prefers_the_configured_public_url(database_url):
     assert glyphs_url == "https://kufe.example/api/glyphs/{fontstack}/{range}.pbf"
 
 
+@pytest.mark.parametrize("query", ["", "?v=saved"])
+def test_keeps_a_style_that_depends_on_the_host_header_out_of_shared_caches(client, query):
+    response = client.get(f"/style.json{query}", headers={"Host": "other.example"})
+
+    assert response.headers["Cache-Control"] == "private, no-cache"
+
+
+@pytest.mark.parametrize(
+    ("query", "expected"), [("", "public, no-cache"), ("?v=saved", "public, max-age=86400")]
+)
+def test_lets_shared_caches_keep_a_style_with_the_public_url(database_url, query, expected):
+    with create_client(database_url, public_url="https://kufe.example") as client:
+        assert client.get(f"/style.json{query}").headers["Cache-Control"] == expected
+
+
 def test_rejects_a_version_that_would_alter_the_json(client):
     assert client.get("/style.json", params={"v": '"'}).status_code == 422
 

@@ -45,6 +45,23 @@ def test_does_not_serve_a_cached_tile_for_a_new_import(client, database_url, que
     assert client.get(f"/tiles/1/1/0.pbf{query}").content == b"vector v2"
 
 
+def test_answers_a_superseded_version_with_the_current_tile_for_revalidation(client, database_url):
+    publish_content(database_url, create_content(tileset_version="v2"))
+
+    response = client.get("/tiles/1/1/0.pbf?v=v1")
+
+    assert response.content == b"vector v2"
+    assert response.headers["Cache-Control"] == "public, no-cache"
+
+
+def test_never_changes_the_content_of_an_immutable_url(client, database_url):
+    client.get("/tiles/1/1/0.pbf?v=v1")
+    publish_content(database_url, create_content(tileset_version="v2"))
+    client.get("/tiles/1/1/0.pbf?v=v2")
+
+    assert client.get("/tiles/1/1/0.pbf?v=v1").content == b"vector v1"
+
+
 def test_gives_each_concurrent_request_its_own_tile(client):
     paths = ["/tiles/1/1/0.pbf", "/terrain/1/1/0.png", "/tiles/1/0/1.pbf"] * 20
 
