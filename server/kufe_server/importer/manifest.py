@@ -1,5 +1,6 @@
 """The region manifest: data files, property mapping and the curator's choices."""
 
+import re
 import tomllib
 import unicodedata
 from pathlib import Path
@@ -23,13 +24,15 @@ MAX_MERCATOR_LAT = 85
 # An import holds all tiles in memory.
 MAX_AREA_SQUARE_DEGREES = 16
 MINUTES_PER_DAY = 1440
+# NUL, and the lone surrogate that remains when an export truncates an emoji.
+UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\0\ud800-\udfff]")
 
 Value = TypeVar("Value")
 
 
 def normalize_text(text: str) -> str:
-    """Trim `text`, compose its accents, and remove NUL, which PostgreSQL cannot store."""
-    return unicodedata.normalize("NFC", text).replace("\0", "").strip()
+    """Trim `text`, compose its accents, and remove what PostgreSQL cannot store."""
+    return UNSTORABLE_CHARACTER_PATTERN.sub("", unicodedata.normalize("NFC", text)).strip()
 
 
 Text = Annotated[

@@ -13,6 +13,7 @@ from kufe_server.importer.errors import RunFieldError
 from kufe_server.importer.geodesy import FloatArray, measure_cumulative_distances, project_to_metres
 
 MIN_LENGTH_M = 50
+MIN_DESCENT_M = 1
 SAMPLE_SPACING_M = 10
 SMOOTHING_SIGMA_M = 80
 GRADIENT_WINDOW_M = 200
@@ -56,6 +57,8 @@ def compute_run_profile(line: FloatArray, elevation_model: ElevationModel) -> Ru
     samples = interpolate_along_line(line, sample_distances_m)
     if not elevation_model.has_data(*samples.T):
         raise RunFieldError("geometry", "the elevation model has no data for a part of the line")
+    if abs(first_alt_m - last_alt_m) < MIN_DESCENT_M:
+        raise RunFieldError("geometry", f"does not descend; both ends are at {first_alt_m:.0f} m")
     sample_alts_m = _remove_false_climbs(elevation_model.sample_elevation(*samples.T))
 
     distances_m = np.union1d(vertex_distances_m, sample_distances_m)

@@ -49,7 +49,9 @@ class RunSelection:
 
 def select_source_runs(path: Path, manifest: Manifest) -> RunSelection:
     collection = read_run_features(path)
-    _check_property_names(path, manifest, [item.properties or {} for item in collection.features])
+    all_properties = [feature.properties or {} for feature in collection.features]
+    _check_property_names(path, manifest, all_properties)
+    _check_excluded_values(path, manifest.exclusions, all_properties)
     region_box = shapely.box(*manifest.region.bounds)
     selection = RunSelection()
 
@@ -82,6 +84,20 @@ def _check_property_names(path: Path, manifest: Manifest, features: list[Propert
             raise RegionError(
                 f"{path}: no feature has the property {name}, which the manifest uses"
             )
+
+
+def _check_excluded_values(
+    path: Path, exclusions: list[Exclusion], features: list[Properties]
+) -> None:
+    """Reject a misspelled value, which would otherwise publish the runs that it should exclude."""
+    for exclusion in exclusions:
+        source_values = {_read_text(properties, exclusion.property) for properties in features}
+        for value in exclusion.values:
+            if value not in source_values:
+                raise RegionError(
+                    f"{path}: field {exclusion.property}: no feature has the value {value!r}, "
+                    "which the manifest excludes"
+                )
 
 
 def _find_exclusion_reason(properties: Properties, exclusions: list[Exclusion]) -> str | None:

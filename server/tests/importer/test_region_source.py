@@ -41,7 +41,14 @@ def test_skips_excluded_runs_and_runs_that_leave_the_region(tmp_path):
 
 
 @pytest.mark.parametrize(
-    "properties", [{"id": 1.0}, {"id": "1"}, {"name": " A\u0308lplbahn "}, {"grade": "leicht "}]
+    "properties",
+    [
+        {"id": 1.0},
+        {"id": "1"},
+        {"name": " A\u0308lplbahn "},
+        {"name": "Älplbahn\ud83d"},
+        {"grade": "leicht "},
+    ],
 )
 def test_reads_properties_as_exports_spell_them(tmp_path, properties):
     run = select_runs(tmp_path, create_run_feature(**properties)).runs_by_id["1"]
@@ -121,6 +128,10 @@ def test_locates_a_fault_in_the_run_file(tmp_path, features, message):
         ('[runs.2]\nname = "Other"', r"region\.toml: field runs\.2: .* has no run with this id"),
         ("[runs.1", r"region\.toml: invalid TOML"),
         ('updated_at = "misspelled"', "no feature has the property misspelled"),
+        (
+            '[[exclusions]]\nproperty = "grade"\nvalues = ["Sprot"]\nreason = "Race track"',
+            r"runs\.geojson: field grade: no feature has the value 'Sprot'",
+        ),
     ],
 )
 def test_locates_a_fault_in_the_manifest(tmp_path, manifest_suffix, message):

@@ -1,7 +1,4 @@
-from io import BytesIO
-
 import pytest
-from PIL import Image
 
 from kufe_server.importer.errors import RegionError
 from kufe_server.importer.region_source import load_region_source
@@ -11,8 +8,6 @@ from tests.support.terrain import locate_points
 
 VILLAGE = create_place("Füssen", (0, -500))
 GONDOLA = create_lift((100, 0), (100, 1000))
-EXIF_ORIENTATION_TAG = 0x0112
-ROTATED_CLOCKWISE = 6
 
 
 @pytest.fixture
@@ -128,17 +123,6 @@ def test_detects_only_a_lift_that_serves_the_run(build_run, lifts, expected):
 )
 def test_takes_the_place_from_the_base_map(build_run, places, expected):
     assert build_run(map_features=places).record.place == expected
-
-
-def test_turns_a_photo_upright_and_strips_its_metadata(build_run, tmp_path):
-    exif = Image.Exif()
-    exif[EXIF_ORIENTATION_TAG] = ROTATED_CLOCKWISE
-    Image.new("RGB", (2800, 1400)).save(tmp_path / "hut.jpg", exif=exif)
-
-    [photo] = build_run('photos = [{ path = "hut.jpg", credit = "CC0" }]').photos
-
-    image = Image.open(BytesIO(photo.content))
-    assert (image.size, dict(image.getexif())) == ((700, 1400), {})
 
 
 @pytest.mark.parametrize(

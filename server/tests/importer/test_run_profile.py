@@ -71,7 +71,11 @@ def test_keeps_a_change_of_gradient_on_a_straight_line():
 
 @pytest.mark.parametrize(
     ("offsets_m", "message"),
-    [([(0, 20), (0, 0)], "the minimum is 50 m"), ([(0, 4000), (0, 0)], "has no data")],
+    [
+        ([(0, 20), (0, 0)], "the minimum is 50 m"),
+        ([(0, 4000), (0, 0)], "has no data"),
+        ([(0, 0), (0, 500), (300, 200), (0, 0)], "both ends are at 1000 m"),
+    ],
 )
 def test_rejects_a_line_that_cannot_be_measured(offsets_m, message):
     with pytest.raises(RunFieldError, match=message):
