@@ -1,5 +1,5 @@
 import {assertWellFormed} from './assertWellFormed';
-import {findSliceEnd} from './sliceGpx';
+import {sliceGpx} from './sliceGpx';
 import {createXmlParser, getAttributes, getTagName} from './xmlNodes';
 
 const END_MARKER_TAG = 'kufe-slice-end';
@@ -41,9 +41,9 @@ export function isContinuation(element) {
  * @returns {{endIndex: number, openTags: string[], nodes: object[]}}
  */
 export function parseGpxSlice(text, {endIndex: startIndex, openTags: reopenedTags}) {
-  const endIndex = findSliceEnd(text, startIndex);
+  const {content, endIndex} = sliceGpx(text, startIndex);
   const prefix = reopenedTags.map(tagName => `<${tagName} ${CONTINUATION_ATTRIBUTE}="">`).join('');
-  const xml = prefix + text.slice(startIndex, endIndex);
+  const xml = prefix + content;
 
   const nodes = sliceParser.parse(`${xml}<${END_MARKER_TAG}/>`);
   // The last slice must close every element itself.

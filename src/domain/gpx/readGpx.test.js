@@ -122,6 +122,16 @@ describe('points', () => {
     expect((await readGpxContent(createTrackDocument({pointsXml}))).points).toHaveLength(2);
   });
 
+  it.each([
+    ['text', '<desc>', '</desc>'],
+    ['CDATA', '<desc><![CDATA[', ']]></desc>'],
+    ['comment', '<!--', '-->'],
+  ])('reads the points around a %s of 1 MB', async (_, start, end) => {
+    const pointsXml = POINT + start + 'x'.repeat(1_000_000) + end + POINT;
+
+    expect((await readGpxContent(createTrackDocument({pointsXml}))).points).toHaveLength(2);
+  });
+
   it('reads elements with a namespace prefix', async () => {
     const pointsXml = createPointsXml(1000, {content: '<ele>900</ele>'});
     const document = createTrackDocument({pointsXml}).replace(/<(\/?)(?=\w)/g, '<$1g:');
@@ -205,7 +215,7 @@ describe('refusals', () => {
     ['between two points', filler => POINT + filler + POINT],
     ['inside a point', filler => createPointsXml(2, {content: filler})],
     ['after the last point', filler => POINT + filler],
-  ])('refuses 300 kB of other data %s', async (_, createXml) => {
+  ])('refuses 300 kB of other elements %s', async (_, createXml) => {
     const pointsXml = createXml('<a/>'.repeat(75_000));
 
     await expect(readGpxContent(createTrackDocument({pointsXml}))).rejects.toMatchObject({
