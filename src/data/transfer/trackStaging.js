@@ -1,32 +1,39 @@
 import {summarizeTrack} from '../../domain/tracks/summarizeTrack';
+import {accumulateStats, addPointToStats, readTrackStats} from '../../domain/tracks/trackStats';
 import {buildInsertPointStatements} from '../database/trackPointRepository';
-import {buildInsertTrackStatement, buildUpdateTrackStatement} from '../database/trackRepository';
+import {
+  buildInsertTrackStatement,
+  buildUpdateTrackStatement,
+  updateTrack,
+} from '../database/trackRepository';
 import {purgeStagedTrack} from './trackDeletion';
 
 const POINTS_PER_BATCH = 2000;
 
 /** Stores a track and its points in short batches, hidden until `publishAtomically` ends. */
 export async function stageTrack(database, track, points, reportProgress) {
-  await database.executeBatch([
-    buildInsertTrackStatement({...track, ...summarizeTrack(points), state: 'staged'}),
-  ]);
+  await database.executeBatch([buildInsertTrackStatement({...track, state: 'staged'})]);
+  const accumulator = accumulateStats([]);
   for (let firstSeq = 0; firstSeq < points.length; firstSeq += POINTS_PER_BATCH) {
     const batchPoints = points.slice(firstSeq, firstSeq + POINTS_PER_BATCH);
+    batchPoints.forEach(point => addPointToStats(accumulator, point));
     await database.executeBatch(buildInsertPointStatements(track.id, batchPoints, firstSeq));
     await reportProgress((firstSeq + batchPoints.length) / points.length);
   }
+  await updateTrack(database, track.id, summarizeTrack(points, readTrackStats(accumulator)));
 }
 
 /**
  * Runs `stageTracks`, which stages the tracks of `trackIds`, and then shows all of them in one
- * transaction. If a step fails, none of them remains.
+ * transaction with `otherStatements`. If a step fails, none of them remains.
  */
-export async function publishAtomically(services, trackIds, stageTracks) {
+export async function publishAtomically(services, trackIds, stageTracks, otherStatements = []) {
   try {
     await stageTracks();
-    await services.database.executeBatch(
-      trackIds.map(trackId => buildUpdateTrackStatement(trackId, {state: 'finished'})),
-    );
+    await services.database.executeBatch([
+      ...trackIds.map(trackId => buildUpdateTrackStatement(trackId, {state: 'finished'})),
+      ...otherStatements,
+    ]);
   } catch (error) {
     // A track that cannot be purged now stays hidden, and the next launch purges it.
     await Promise.allSettled(trackIds.map(trackId => purgeStagedTrack(services, trackId)));

@@ -3,11 +3,11 @@ import {sumField} from './trackIntervals';
 import {computeTrackShape} from './trackShape';
 import {computeTrackStats} from './trackStats';
 
-/** Returns every stored figure that derives from a track's points. */
-export function summarizeTrack(points) {
+/** Returns every stored figure that derives from `points`. Pass `stats` if they are known. */
+export function summarizeTrack(points, stats = computeTrackStats(points)) {
   const {descents, liftCount} = analyzeActivities(points);
   return {
-    ...computeTrackStats(points),
+    ...stats,
     rideCount: descents.length,
     liftCount,
     rideDistanceM: sumField(descents, 'distanceM'),
