@@ -66,7 +66,7 @@ export async function addTracks(fixtures, tracks) {
     tracks.map((track, index) => describeTrack(track, `tracks/${index}`)),
   );
   const manifest = formatManifest(
-    descriptions.map(({entry}) => entry),
+    {favoriteRunIds: [], tracks: descriptions.map(({entry}) => entry)},
     0,
   );
   const files = Object.assign({}, ...descriptions.map(description => description.files));

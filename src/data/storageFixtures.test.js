@@ -74,5 +74,6 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))('the files of version %s', versio
     expect([alm, plan]).toMatchObject([ALM, PLAN]);
     expect(alm.points[0]).toMatchObject(FIRST_ALM_POINT);
     expect(alm.photos.map(photo => photo.text)).toEqual(['photo 0', 'photo 1']);
+    expect(await readFavoriteRunIds(phone.services.database)).toEqual(['sample-1']);
   });
 });

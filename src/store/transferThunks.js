@@ -3,6 +3,7 @@ import {createBackup} from '../data/transfer/backupCreation';
 import {restoreBackup} from '../data/transfer/backupRestoration';
 import {readExternalGpx, storeImportedTrack} from '../data/transfer/gpxImport';
 import {writeAttachments} from '../data/transfer/trackExport';
+import {loadFavorites} from './favoritesSlice';
 import {loadTracks} from './tracksSlice';
 
 /** Reads a GPX file without storing it. `existingTrack` is an earlier import of it, or null. */
@@ -41,6 +42,7 @@ export function restoreTracks(externalFile, reportProgress) {
   return async (dispatch, getState, services) => {
     const counts = await restoreBackup(services, externalFile, reportProgress);
     await dispatch(loadTracks());
+    await dispatch(loadFavorites());
     return counts;
   };
 }

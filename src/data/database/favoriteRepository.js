@@ -3,9 +3,13 @@ export async function readFavoriteRunIds(database) {
   return rows.map(row => row.run_id);
 }
 
+export function buildInsertFavoriteStatement(runId) {
+  return {sql: 'INSERT OR IGNORE INTO favorites (run_id) VALUES (?)', params: [runId]};
+}
+
 export function writeFavorite(database, runId, isFavorite) {
-  const sql = isFavorite
-    ? 'INSERT OR IGNORE INTO favorites (run_id) VALUES (?)'
-    : 'DELETE FROM favorites WHERE run_id = ?';
-  return database.executeBatch([{sql, params: [runId]}]);
+  const statement = isFavorite
+    ? buildInsertFavoriteStatement(runId)
+    : {sql: 'DELETE FROM favorites WHERE run_id = ?', params: [runId]};
+  return database.executeBatch([statement]);
 }

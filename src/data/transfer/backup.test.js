@@ -3,13 +3,15 @@ import {createPhoneWithTracks, editBackup} from '../../../dev/testing/backupArch
 import {NOTHING_STORED, createTestPhone} from '../../../dev/testing/createTestPhone';
 import {createTrackDocument} from '../../../dev/testing/gpxDocuments';
 import {storeFinishedTrack} from '../../../dev/testing/storeFinishedTrack';
-import {updateTrack} from '../database/trackRepository';
+import {readFavoriteRunIds, writeFavorite} from '../database/favoriteRepository';
+import {findOpenTrack, updateTrack} from '../database/trackRepository';
 
 let oldPhone;
 let backup;
 
 beforeAll(async () => {
   oldPhone = await createPhoneWithTracks();
+  await writeFavorite(oldPhone.services.database, 'sample-1', true);
   backup = await oldPhone.backUp();
 });
 
@@ -32,8 +34,39 @@ it('restores every track, point and photo on a new phone', async () => {
 
   const counts = await newPhone.restore(backup);
 
-  expect(counts).toEqual({restoredCount: 2, existingCount: 0});
+  expect(counts).toEqual({restoredCount: 2, existingCount: 0, favoriteCount: 1});
   expect(await newPhone.readTracks()).toEqual(await oldPhone.readTracks());
+});
+
+it('adds its favorites to those of the phone', async () => {
+  const phone = await createTestPhone();
+  const {database} = phone.services;
+  await writeFavorite(database, 'sample-2', true);
+
+  await phone.restore(backup);
+
+  expect((await readFavoriteRunIds(database)).sort()).toEqual(['sample-1', 'sample-2']);
+});
+
+it('leaves an open recording as it is', async () => {
+  const phone = await createTestPhone();
+  const {database} = phone.services;
+  const {id} = await storeFinishedTrack(phone.services, {photoCount: 1});
+  await updateTrack(database, id, {state: 'recording'});
+  const openTrack = await findOpenTrack(database);
+
+  await phone.restore(backup);
+
+  expect(await findOpenTrack(database)).toEqual(openTrack);
+});
+
+it('writes no row if a restore is cancelled during extraction', async () => {
+  const phone = await createTestPhone();
+  const executeBatch = jest.spyOn(phone.services.database, 'executeBatch');
+  const cancel = () => Promise.reject(new Error('cancelled'));
+
+  await expect(phone.restore(backup, cancel)).rejects.toThrow('cancelled');
+  expect(executeBatch).not.toHaveBeenCalled();
 });
 
 it('adds nothing when it is restored twice', async () => {
@@ -41,7 +74,11 @@ it('adds nothing when it is restored twice', async () => {
   await phone.restore(backup);
   const storedItems = await phone.countStoredItems();
 
-  expect(await phone.restore(backup)).toEqual({restoredCount: 0, existingCount: 2});
+  expect(await phone.restore(backup)).toEqual({
+    restoredCount: 0,
+    existingCount: 2,
+    favoriteCount: 0,
+  });
   expect(await phone.countStoredItems()).toEqual(storedItems);
 });
 
@@ -49,7 +86,11 @@ it('skips a GPX file that was imported on both phones', async () => {
   const phone = await createTestPhone();
   await phone.importGpx({content: createTrackDocument({nameXml: 'Renamed'})});
 
-  expect(await phone.restore(backup)).toEqual({restoredCount: 1, existingCount: 1});
+  expect(await phone.restore(backup)).toEqual({
+    restoredCount: 1,
+    existingCount: 1,
+    favoriteCount: 1,
+  });
 });
 
 it('restores a track whose deletion is incomplete', async () => {
@@ -80,6 +121,7 @@ it('changes nothing if a restore is cancelled after the first track', async () =
 
   await expect(phone.restore(backup, cancelLate)).rejects.toThrow('cancelled');
   expect(await phone.countStoredItems()).toEqual(NOTHING_STORED);
+  expect(await readFavoriteRunIds(phone.services.database)).toEqual([]);
 });
 
 describe('a refused archive changes nothing', () => {

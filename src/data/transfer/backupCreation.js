@@ -2,6 +2,7 @@ import {lightFormat} from 'date-fns/lightFormat';
 
 import {MANIFEST_FILE_NAME, formatManifest} from '../../domain/backup/backupManifest';
 import {formatTrackFileStem} from '../../domain/tracks/trackFileName';
+import {readFavoriteRunIds} from '../database/favoriteRepository';
 import {listFinishedTracks} from '../database/trackRepository';
 import {withWorkDirectory} from './cacheDirectories';
 import {listPhotoFiles, writeTrackFiles} from './trackExport';
@@ -37,11 +38,12 @@ async function collectTrack(services, track, trackNumber, rootDirectory) {
   };
 }
 
-/** Writes all finished tracks with their photos into one zip file, and returns its path. */
+/** Writes the favorites and all finished tracks into one zip file, and returns its path. */
 export async function createBackup(services, reportProgress) {
   const {archive, database, files} = services;
   const nowMs = Date.now();
   const tracks = await listFinishedTracks(database);
+  const favoriteRunIds = await readFavoriteRunIds(database);
   const backupDirectory = getBackupDirectory(files);
   const backupPath = `${backupDirectory}/${formatBackupName(nowMs)}`;
   await files.remove(backupDirectory);
@@ -56,7 +58,7 @@ export async function createBackup(services, reportProgress) {
     }
     await files.writeText(
       `${contentDirectory}/${MANIFEST_FILE_NAME}`,
-      formatManifest(entries, nowMs),
+      formatManifest({favoriteRunIds, tracks: entries}, nowMs),
     );
 
     const zipPath = `${workDirectory}/backup.zip`;

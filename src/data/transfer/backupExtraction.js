@@ -35,7 +35,7 @@ async function assertFile(files, path, isValidSize) {
 const isValidTextSize = sizeBytes => sizeBytes <= MAX_TEXT_FILE_BYTES;
 
 /**
- * Extracts a backup into `directory` and returns the tracks of its manifest, whose files all exist.
+ * Extracts a backup into `directory` and returns its parsed manifest, whose files all exist.
  * Rejects with a `RefusedFileError` otherwise.
  */
 export async function extractBackup(services, zipPath, directory) {
@@ -47,13 +47,13 @@ export async function extractBackup(services, zipPath, directory) {
     throw new RefusedFileError('notBackup', `The archive has no ${MANIFEST_FILE_NAME}.`);
   }
   await assertFile(files, manifestPath, isValidTextSize);
-  const entries = parseManifest(await files.readText(manifestPath));
+  const manifest = parseManifest(await files.readText(manifestPath));
 
-  for (const entry of entries) {
+  for (const entry of manifest.tracks) {
     await assertFile(files, `${directory}/${entry.path}`, isValidTextSize);
     for (const photo of entry.photos) {
       await assertFile(files, `${directory}/${photo.path}`, size => size === photo.sizeBytes);
     }
   }
-  return entries;
+  return manifest;
 }

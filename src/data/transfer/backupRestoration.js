@@ -1,7 +1,9 @@
 import {v4 as createUuid} from 'uuid';
 
 import {readGpx} from '../../domain/gpx/readGpx';
+import {scaleProgress} from '../../domain/progress';
 import {RefusedFileError} from '../../domain/RefusedFileError';
+import {buildInsertFavoriteStatement, readFavoriteRunIds} from '../database/favoriteRepository';
 import {
   buildInsertPhotoStatement,
   getPhotoDirectory,
@@ -10,7 +12,6 @@ import {
 import {findTrack, findTrackByFingerprint, listStagedTrackIds} from '../database/trackRepository';
 import {extractBackup} from './backupExtraction';
 import {withWorkDirectory} from './cacheDirectories';
-import {scaleProgress} from '../../domain/progress';
 import {openGpxFile} from './gpxImport';
 import {purgeStagedTrack} from './trackDeletion';
 import {publishAtomically, stageTrack} from './trackStaging';
@@ -82,27 +83,39 @@ async function stageEntries(services, entries, directory, reportProgress) {
 }
 
 /**
- * Adds the tracks of a backup that this phone lacks, all or nothing. Rejects with a
+ * Adds the tracks and favorites of a backup that this phone lacks, all or nothing. Rejects with a
  * `RefusedFileError` if the file is not an intact backup.
  *
  * @param {import('../../services/contracts').ExternalFile} externalFile
- * @returns {Promise<{restoredCount: number, existingCount: number}>}
+ * @returns {Promise<{restoredCount: number, existingCount: number, favoriteCount: number}>}
+ *   `favoriteCount` counts the added favorites.
  */
 export function restoreBackup(services, externalFile, reportProgress) {
   return withWorkDirectory(services.files, async workDirectory => {
     const zipPath = `${workDirectory}/backup.zip`;
     const directory = `${workDirectory}/content`;
     await externalFile.copyTo(zipPath);
-    const entries = await extractBackup(services, zipPath, directory);
+    const {tracks: entries, favoriteRunIds} = await extractBackup(services, zipPath, directory);
+    // A restore that was cancelled during extraction must not touch the tracks of the next one.
+    await reportProgress(0);
 
     const missingEntries = await selectMissingEntries(services.database, entries);
     const trackIds = missingEntries.map(entry => entry.id);
-    if (trackIds.length > 0) {
+    const existingRunIds = await readFavoriteRunIds(services.database);
+    const missingRunIds = favoriteRunIds.filter(runId => !existingRunIds.includes(runId));
+    if (trackIds.length > 0 || missingRunIds.length > 0) {
       await releaseTrackIds(services, trackIds);
-      await publishAtomically(services, trackIds, () =>
-        stageEntries(services, missingEntries, directory, reportProgress),
+      await publishAtomically(
+        services,
+        trackIds,
+        () => stageEntries(services, missingEntries, directory, reportProgress),
+        missingRunIds.map(buildInsertFavoriteStatement),
       );
     }
-    return {restoredCount: trackIds.length, existingCount: entries.length - trackIds.length};
+    return {
+      restoredCount: trackIds.length,
+      existingCount: entries.length - trackIds.length,
+      favoriteCount: missingRunIds.length,
+    };
   });
 }

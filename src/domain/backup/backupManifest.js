@@ -47,17 +47,18 @@ function hasUniqueIdsAndPaths(tracks) {
   return new Set(keys).size === keys.length;
 }
 
-const tracksSchema = z
-  .array(trackSchema)
-  .refine(hasUniqueIdsAndPaths, 'An id or path is repeated.');
+const contentSchema = z.object({
+  favoriteRunIds: z.array(z.string().min(1)),
+  tracks: z.array(trackSchema).refine(hasUniqueIdsAndPaths, 'An id or path is repeated.'),
+});
 
-/** Returns the manifest's text for `tracks`, without the fields that the format lacks. */
-export function formatManifest(tracks, createdAtMs) {
+/** Returns the manifest's text for `{favoriteRunIds, tracks}`, without the fields that the format lacks. */
+export function formatManifest(content, createdAtMs) {
   const manifest = {
     format: FORMAT,
     version: VERSION,
     createdAtMs,
-    tracks: tracksSchema.parse(tracks),
+    ...contentSchema.parse(content),
   };
   return JSON.stringify(manifest, null, 2);
 }
@@ -70,7 +71,7 @@ function parseJson(text) {
   }
 }
 
-/** Returns the tracks that a manifest lists. Throws a `RefusedFileError` if it is not valid. */
+/** Returns a manifest's `{favoriteRunIds, tracks}`. Throws a `RefusedFileError` if it is invalid. */
 export function parseManifest(text) {
   const manifest = parseJson(text);
   if (manifest?.format !== FORMAT) {
@@ -81,7 +82,7 @@ export function parseManifest(text) {
     const message = `The manifest's version is ${JSON.stringify(manifest.version)}, not ${VERSION}.`;
     throw new RefusedFileError(isNewer ? 'newerBackup' : 'damagedBackup', message);
   }
-  const result = tracksSchema.safeParse(manifest.tracks);
+  const result = contentSchema.safeParse(manifest);
   if (!result.success) {
     throw new RefusedFileError('damagedBackup', z.prettifyError(result.error));
   }

@@ -6,6 +6,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {sumField} from '../../domain/tracks/trackIntervals';
+import {selectFavoriteRunIds} from '../../store/favoritesSlice';
 import {selectTracks} from '../../store/tracksSlice';
 import {BackupSheet} from './BackupSheet';
 import {useBackup} from './useBackup';
@@ -13,9 +14,11 @@ import {useBackup} from './useBackup';
 export function BackupSection() {
   const {t} = useTranslation();
   const tracks = useSelector(selectTracks);
+  const hasFavorites = useSelector(state => selectFavoriteRunIds(state).length > 0);
   const backup = useBackup();
 
   const hasTracks = tracks.length > 0;
+  const hasContent = hasTracks || hasFavorites;
   const contents = [
     t('tracks.trackCount', {count: tracks.length}),
     t('tracks.photoCount', {count: sumField(tracks, 'photoCount')}),
@@ -24,9 +27,9 @@ export function BackupSection() {
   return (
     <Card title={t('tracks.backup.title')} detail={hasTracks ? contents.join(' · ') : null}>
       <AppText color="textSecondary">
-        {t(hasTracks ? 'tracks.backup.explanation' : 'tracks.backup.emptyExplanation')}
+        {t(hasContent ? 'tracks.backup.explanation' : 'tracks.backup.emptyExplanation')}
       </AppText>
-      {hasTracks ? (
+      {hasContent ? (
         <Button
           icon={Share}
           label={t('tracks.backup.create.action')}

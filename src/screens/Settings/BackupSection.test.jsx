@@ -21,6 +21,16 @@ it('reports how many tracks a restore has added', async () => {
   expect(await screen.findByText('2 tracks added')).toBeOnTheScreen();
 });
 
+it('offers a backup once a restore has added only a favorite', async () => {
+  const backup = await (await createPhoneWithTracks()).backUp();
+  const content = {tracks: [], favoriteRunIds: ['sample-1']};
+
+  await restoreFile(editBackup(backup, ({manifest}) => Object.assign(manifest, content)));
+
+  expect(await screen.findByText('1 favorite was added.')).toBeOnTheScreen();
+  expect(screen.getByText('Back up tracks', {includeHiddenElements: true})).toBeOnTheScreen();
+});
+
 it('asks for an update when a backup is from a newer version', async () => {
   const backup = await (await createPhoneWithTracks()).backUp();
 

@@ -22,7 +22,11 @@ export function BackupSheet({backup}) {
     );
   }
 
-  const {failureReason, restoredCount, existingCount} = outcome;
+  const {failureReason, restoredCount, existingCount, favoriteCount} = outcome;
+  const details = [
+    existingCount > 0 && t('tracks.backup.restore.existingCount', {count: existingCount}),
+    favoriteCount > 0 && t('tracks.backup.restore.favoriteCount', {count: favoriteCount}),
+  ];
   const content = failureReason
     ? {
         icon: FileX,
@@ -36,10 +40,7 @@ export function BackupSheet({backup}) {
         tone: 'success',
         title: t('tracks.backup.restore.doneTitle'),
         summary: t('tracks.backup.restore.restoredCount', {count: restoredCount}),
-        detail:
-          existingCount > 0
-            ? t('tracks.backup.restore.existingCount', {count: existingCount})
-            : null,
+        detail: details.filter(Boolean).join(' ') || null,
       };
   return <MessageSheet isVisible overline={overline} {...content} onClose={dismiss} />;
 }
