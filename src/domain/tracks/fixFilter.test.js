@@ -8,6 +8,8 @@ import {
 import {createFixFilter} from './fixFilter';
 import {summarizeTrack} from './summarizeTrack';
 
+const SEEDS = Array.from({length: 10}, (_, index) => index + 1);
+
 function filterFixes(fixes) {
   const filter = createFixFilter({notBeforeMs: OUTING_START_MS, firstSegmentIndex: 0});
   return [...fixes.map(filter.addFix), filter.flush()].filter(point => point !== null);
@@ -146,8 +148,33 @@ it('records a walk whose fixes wrongly report a speed of 0', () => {
   expectWithin(summarizeFixes(createWalkFixes(601, () => ({speedMps: 0}))).distanceM, 600, 18);
 });
 
+describe('ten laps on a hill of 25 m', () => {
+  const LAP = [
+    {durationS: 190, speedMps: 0.8, climbM: 25},
+    {durationS: 40},
+    {durationS: 30, speedMps: 5, climbM: -25},
+    {durationS: 30},
+  ];
+  const summarizeLaps = seed =>
+    summarizeFixes(simulateOuting(Array(10).fill(LAP).flat(), {seed}).fixes);
+
+  it('have a moving time within 3%', () => {
+    SEEDS.forEach(seed => expectWithin(summarizeLaps(seed).movingTimeS, 2200, 66));
+  });
+
+  it('have an ascent within 4 m per lap', () => {
+    SEEDS.forEach(seed => expectWithin(summarizeLaps(seed).ascentM, 250, 40));
+  });
+});
+
+it('keeps a slow walk without a speed moving when drift shortens its displacement', () => {
+  const driftM = second => -3 * Math.sin((2 * Math.PI * second) / 120);
+  const fixes = createExactFixes(1801, second => ({northM: 0.42 * second + driftM(second)}));
+
+  expectWithin(summarizeFixes(fixes).movingTimeS, 1800, 54);
+});
+
 describe('simulated outings', () => {
-  const SEEDS = Array.from({length: 10}, (_, index) => index + 1);
   const RIDE = {durationS: 600, speedMps: 5, climbM: -400};
   const LAP = [
     {durationS: 480, speedMps: 4, climbM: 400, isStraight: true},
@@ -158,6 +185,7 @@ describe('simulated outings', () => {
   const CLIMB = {durationS: 3750, speedMps: 0.8, climbM: 400};
   const OUTINGS = {
     'an hour of standing': {legs: [{durationS: 3600}], rideCount: 0, liftCount: 0},
+    'a level walk': {legs: [{durationS: 3600, speedMps: 1.1}], rideCount: 0, liftCount: 0},
     'a slow walk': {
       legs: [{durationS: 1800, speedMps: 0.5, climbM: 90}],
       rideCount: 0,

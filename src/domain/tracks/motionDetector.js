@@ -9,7 +9,8 @@ const MAX_NOISE_INCREASE_MPS = 1.5;
 const START_SPEED_MPS = 0.35;
 const STOP_SPEED_MPS = 0.25;
 const DISPLACEMENT_WINDOW_MS = 30_000;
-const MIN_DISPLACEMENT_M = 10;
+const START_DISPLACEMENT_M = 10;
+const STOP_DISPLACEMENT_M = 7;
 // A reported speed near zero is overruled only by a displacement that drift cannot explain.
 const MIN_DISPLACEMENT_AGAINST_SPEED_M = 25;
 
@@ -22,10 +23,17 @@ export function createMotionDetector() {
   let recentFixes = [];
   let smoothedSpeedMps = 0;
   let isMovingBySpeed = false;
+  let isMovingByDisplacement = false;
+
+  function getMinDisplacementM(fix) {
+    if (fix.speedMps !== null) {
+      return MIN_DISPLACEMENT_AGAINST_SPEED_M;
+    }
+    return isMovingByDisplacement ? STOP_DISPLACEMENT_M : START_DISPLACEMENT_M;
+  }
 
   function measureDisplacementSpeedMps(fix) {
-    const minDistanceM =
-      fix.speedMps === null ? MIN_DISPLACEMENT_M : MIN_DISPLACEMENT_AGAINST_SPEED_M;
+    const minDistanceM = getMinDisplacementM(fix);
     for (let index = recentFixes.length - 1; index >= 0; index -= 1) {
       const earlier = recentFixes[index];
       const distanceM = computeDistanceM(earlier, fix);
@@ -49,6 +57,7 @@ export function createMotionDetector() {
     isMovingBySpeed = smoothedSpeedMps >= (isMovingBySpeed ? STOP_SPEED_MPS : START_SPEED_MPS);
 
     const speedMps = isMovingBySpeed ? smoothedSpeedMps : measureDisplacementSpeedMps(fix);
+    isMovingByDisplacement = !isMovingBySpeed && speedMps > 0;
     const windowStartMs = fix.timestampMs - DISPLACEMENT_WINDOW_MS;
     // While the Doppler speed shows motion, no history is kept, so that a stop takes effect at once.
     recentFixes = isMovingBySpeed

@@ -42,6 +42,7 @@ export function createPositionSmoother() {
     position = movePosition(fix, speedMps, elapsedS);
     lastTimestampMs = fix.timestampMs;
     const stepM = Math.max(computeDistanceM(previous, position), speedMps * elapsedS);
-    return {...position, altM: fix.altM === null ? null : smoothAltitude(fix.altM, stepM)};
+    const altM = fix.altM === null ? null : smoothAltitude(fix.altM, stepM, speedMps);
+    return {...position, altM};
   };
 }

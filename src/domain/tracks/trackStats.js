@@ -18,6 +18,11 @@ export const SPEED_INTERVAL_MS = 5000;
 /** An interval counts as moving if its net displacement reaches this speed. */
 export const MIN_MOVING_SPEED_MPS = 0.2;
 
+// The intervals in which a standstill begins and ends count as moving, although they hold part of
+// it. That share is known only for intervals of the usual length.
+const STANDSTILL_OVERLAP_MS = 3000;
+const MAX_USUAL_INTERVAL_MS = 2 * SPEED_INTERVAL_MS;
+
 /** Returns the state of `addPointToStats` for an empty track. */
 function createStatsAccumulator() {
   return {
@@ -36,6 +41,7 @@ function createStatsAccumulator() {
     acceptedAltM: null,
     intervalStart: null,
     intervalEnd: null,
+    pendingOverlapMs: 0,
   };
 }
 
@@ -50,8 +56,20 @@ function computeOpenMovingTimeMs({intervalStart, intervalEnd}) {
 
 function restartInterval(accumulator, startPoint) {
   accumulator.movingTimeMs += computeOpenMovingTimeMs(accumulator);
+  accumulator.pendingOverlapMs = 0;
   accumulator.intervalStart = startPoint;
   accumulator.intervalEnd = startPoint;
+}
+
+function completeInterval(accumulator, point) {
+  const movingTimeMs = computeOpenMovingTimeMs(accumulator);
+  if (movingTimeMs === 0) {
+    accumulator.movingTimeMs -= accumulator.pendingOverlapMs;
+  }
+  restartInterval(accumulator, point);
+  if (movingTimeMs > 0 && movingTimeMs < MAX_USUAL_INTERVAL_MS) {
+    accumulator.pendingOverlapMs = STANDSTILL_OVERLAP_MS;
+  }
 }
 
 function addTime(accumulator, point) {
@@ -64,7 +82,7 @@ function addTime(accumulator, point) {
   accumulator.durationMs += point.timeMs - accumulator.intervalEnd.timeMs;
   accumulator.intervalEnd = point;
   if (point.timeMs - accumulator.intervalStart.timeMs >= SPEED_INTERVAL_MS) {
-    restartInterval(accumulator, point);
+    completeInterval(accumulator, point);
   }
 }
 

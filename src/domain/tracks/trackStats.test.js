@@ -53,6 +53,14 @@ it('leaves standing out of the moving time', () => {
   expect(stats).toMatchObject({durationS: 603, movingTimeS: 63});
 });
 
+it('subtracts 3 s for a stop between intervals of 5 s', () => {
+  const stats = computeStats(
+    [0, 5, 10, 10, 10].map((northM, index) => ({northM, timeS: 5 * index})),
+  );
+
+  expect(stats.movingTimeS).toBe(7);
+});
+
 it('reports figures as unknown if no point has their data', () => {
   expect(computeStats([{northM: 0}, {northM: 500}])).toMatchObject({
     ascentM: null,
