@@ -30,7 +30,7 @@ const NO_POINTS = [];
  * does not apply to the current state does nothing.
  */
 export function createRecorder(services, clock = systemClock) {
-  const {database} = services;
+  const {appState, database} = services;
   const enqueueTask = createTaskQueue();
   const listeners = new Set();
   let track = null;
@@ -55,7 +55,7 @@ export function createRecorder(services, clock = systemClock) {
     listeners.forEach(listener => listener(snapshot));
   }
 
-  /** Never rejects: a failed write is reported in the snapshot and repeated with the next point. */
+  /** Never rejects: a failed write is reported in the snapshot and repeated later. */
   async function commitTrack() {
     try {
       await track.commit({state: getTrackState()});
@@ -156,6 +156,9 @@ export function createRecorder(services, clock = systemClock) {
       closeTrack();
     }
   }
+
+  // A paused track gets no next point, and the user leaves the app to free up storage.
+  appState.subscribe(() => enqueueTask(() => isStorageFailing && commitTrack()));
 
   const queueCommand = command => argument => enqueueTask(() => command(argument));
 

@@ -139,6 +139,21 @@ describe('storage', () => {
     expect(await readStoredPoints(context)).toHaveLength(251);
   });
 
+  it("stores a paused track's pending points when the user returns with free storage", async () => {
+    const context = await startRecorder();
+    context.device.setState({isStorageFull: true});
+    await context.feedFixes(createRideFixes(20));
+    await context.recorder.pause();
+
+    context.device.setForeground(false);
+    context.device.setState({isStorageFull: false});
+    context.device.setForeground(true);
+    await waitForPendingWork();
+
+    expect(context.recorder.getSnapshot().isStorageFailing).toBe(false);
+    expect(await readStoredPoints(context)).toHaveLength(20);
+  });
+
   it('stays paused with all points if Stop cannot be stored', async () => {
     const {recorder, device, feedFixes} = await startRecorder();
     await feedFixes(createRideFixes(20));
