@@ -36,6 +36,22 @@ test('draws the track while it is recorded', async ({app, device, page}) => {
   await expect.poll(() => queryMapFeatures(page, 'live-track-32-line')).not.toHaveLength(0);
 });
 
+test('zooms a photo by a double tap and pans it', async ({app, device, page}) => {
+  const flows = await openWithRecording({app, device, page});
+  await flows.takePhoto();
+  await flows.getButton('recording.camera.latest').click();
+  const pager = page.getByTestId('pager');
+  const photo = pager.getByLabel('Photo 1');
+  const frame = await pager.boundingBox();
+
+  await pager.dblclick();
+  await expect.poll(async () => (await photo.boundingBox()).width).toBeCloseTo(2.5 * frame.width);
+  const zoomed = await photo.boundingBox();
+  await app.swipe(pager, {deltaX: -100});
+
+  await expect.poll(async () => (await photo.boundingBox()).x).toBeLessThan(zoomed.x - 50);
+});
+
 test('continues a track after the system has killed the app', async ({app, device, page}) => {
   const flows = await openWithRecording({app, device, page});
   await flows.followLine(createLine(0, 500));

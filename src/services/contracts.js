@@ -82,7 +82,8 @@
 /**
  * @typedef {object} Network
  * @property {() => Promise<boolean>} checkIsConnected True when the status is unknown.
- * @property {(listener: (isConnected: boolean) => void) => Unsubscribe} subscribe
+ * @property {(listener: (isConnected: boolean) => void) => Unsubscribe} subscribe Reports only
+ *   changes.
  */
 
 /**
@@ -189,7 +190,8 @@
  *   ref?: React.Ref<{capturePhoto: () => Promise<string>}>}>} CameraView
  *   The back camera, cropped to fill. `capturePhoto` resolves with the path of a temporary JPEG.
  * @property {React.ComponentType<{initialIndex?: number, onIndexChange: (index: number) => void,
- *   style: object, children: React.ReactNode}>} Pager Each child is one keyed page.
+ *   isScrollEnabled?: boolean, style: object, children: React.ReactNode}>} Pager
+ *   Each child is one keyed page.
  * @property {React.ComponentType<{uri: string, onError?: () => void, style: object}>} CachedImage
  *   Cropped to fill, and cached on disk by URI.
  * @property {React.ComponentType<{style: object}>} BlurView A dark blur of what lies behind it.

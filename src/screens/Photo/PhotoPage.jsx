@@ -3,9 +3,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
+import {ZoomView} from './ZoomView';
 
 /** One whole photo, or a notice if its file cannot be decoded. */
-export function PhotoPage({uri, label}) {
+export function PhotoPage({uri, label, isZoomed, onZoomChange}) {
   const {t} = useTranslation();
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -13,14 +14,16 @@ export function PhotoPage({uri, label}) {
     return <EmptyState icon={ImageOff} title={t('recording.photo.unreadable')} />;
   }
   return (
-    <Image
-      accessible
-      aria-label={label}
-      source={{uri}}
-      resizeMode="contain"
-      style={styles.image}
-      onError={() => setHasFailed(true)}
-    />
+    <ZoomView isZoomed={isZoomed} onZoomChange={onZoomChange}>
+      <Image
+        accessible
+        aria-label={label}
+        source={{uri}}
+        resizeMode="contain"
+        style={styles.image}
+        onError={() => setHasFailed(true)}
+      />
+    </ZoomView>
   );
 }
 

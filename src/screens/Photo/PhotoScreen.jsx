@@ -45,6 +45,7 @@ function PhotoViewer({photos, initialPhotoId, onClose}) {
   const initialIndex = photos.findIndex(photo => photo.id === initialPhotoId);
   const [selectedIndex, setSelectedIndex] = useState(Math.max(initialIndex, 0));
   const [isConfirming, setIsConfirming] = useState(false);
+  const [zoomedPhotoId, setZoomedPhotoId] = useState(null);
   // After the last photo is deleted, the one before it is shown.
   const index = Math.min(selectedIndex, photos.length - 1);
   const photo = photos[index];
@@ -81,6 +82,7 @@ function PhotoViewer({photos, initialPhotoId, onClose}) {
       <views.Pager
         key={photos.length}
         initialIndex={index}
+        isScrollEnabled={zoomedPhotoId !== photo.id}
         style={styles.pager}
         onIndexChange={setSelectedIndex}
       >
@@ -88,7 +90,12 @@ function PhotoViewer({photos, initialPhotoId, onClose}) {
           <View key={id} style={styles.pager}>
             {/* A decoded photo takes tens of megabytes, so only adjacent pages hold one. */}
             {Math.abs(pageIndex - index) <= 1 ? (
-              <PhotoPage uri={uri} label={t('recording.photo.pin', {number: pageIndex + 1})} />
+              <PhotoPage
+                uri={uri}
+                label={t('recording.photo.pin', {number: pageIndex + 1})}
+                isZoomed={zoomedPhotoId === id}
+                onZoomChange={isZoomed => setZoomedPhotoId(isZoomed ? id : null)}
+              />
             ) : null}
           </View>
         ))}

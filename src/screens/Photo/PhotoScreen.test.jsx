@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {renderRecorderApp} from '../../../dev/testing/renderRecording';
 import {storeFinishedTrack} from '../../../dev/testing/storeFinishedTrack';
 
@@ -19,6 +20,21 @@ it('pages through the photos of the track', async () => {
   fireEvent(screen.getByTestId('pager'), 'indexChange', 2);
 
   expect(screen.getByText('Photo 3 of 3')).toBeOnTheScreen();
+});
+
+it('stops paging while a photo is zoomed by a pinch', async () => {
+  await openPhoto(1, 1);
+
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('pinch'), [
+      {scale: 1},
+      {scale: 1},
+      {scale: 2},
+      {scale: 2},
+    ]),
+  );
+
+  await waitFor(() => expect(screen.getByTestId('pager')).toHaveProp('isScrollEnabled', false));
 });
 
 it('shows a photo from the current documents directory after that has moved', async () => {

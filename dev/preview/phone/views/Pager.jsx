@@ -3,7 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 
 const MIN_DRAG_DISTANCE_PX = 40;
 
-export function Pager({initialIndex = 0, onIndexChange, style, children}) {
+export function Pager({initialIndex = 0, isScrollEnabled = true, onIndexChange, style, children}) {
   const scrollViewRef = useRef(null);
   const indexRef = useRef(initialIndex);
   const dragStartXRef = useRef(0);
@@ -28,7 +28,7 @@ export function Pager({initialIndex = 0, onIndexChange, style, children}) {
   // A browser scrolls by touch, but not by a drag of the mouse.
   function handleMouseUp({clientX}) {
     const distancePx = dragStartXRef.current - clientX;
-    if (Math.abs(distancePx) >= MIN_DRAG_DISTANCE_PX) {
+    if (isScrollEnabled && Math.abs(distancePx) >= MIN_DRAG_DISTANCE_PX) {
       const element = scrollViewRef.current.getScrollableNode();
       element.scrollBy({left: Math.sign(distancePx) * element.clientWidth, behavior: 'smooth'});
     }
@@ -40,6 +40,7 @@ export function Pager({initialIndex = 0, onIndexChange, style, children}) {
         ref={scrollViewRef}
         testID="pager"
         horizontal
+        scrollEnabled={isScrollEnabled}
         tabIndex={0}
         onScroll={handleScroll}
         scrollEventThrottle={16}
