@@ -12,11 +12,13 @@ setUpTests();
 configure({asyncUtilTimeout: 30_000});
 
 // React Navigation detaches the previous tab from a timer, 32 ms after mounting and after each
-// switch. No test can wrap that update in act(), so its warning alone is dropped.
+// switch, and a recording's clock ticks from a timer. No test can wrap those updates in act(), so
+// their warnings alone are dropped.
+const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'Clock', 'RecordingSummary'];
 const logError = console.error;
 console.error = (...args) => {
   const [message, componentName] = args;
-  if (!(componentName === 'BottomTabView' && message.includes('not wrapped in act'))) {
+  if (!(TIMER_DRIVEN_COMPONENTS.includes(componentName) && message.includes('not wrapped in act'))) {
     logError(...args);
   }
 };

@@ -1,7 +1,6 @@
 import {useSelector} from 'react-redux';
 import {selectOpenTrack} from '../store/recordingSlice';
 import {createStyleHook, InverseTheme} from '../theme';
-import {ForegroundKeepAwake} from './ForegroundKeepAwake';
 import {RecordingSummary} from './RecordingSummary';
 
 /** Shows an open track above the tab bar. */
@@ -11,7 +10,6 @@ export function RecordingBar() {
 
   return track ? (
     <InverseTheme>
-      <ForegroundKeepAwake />
       <RecordingSummary track={track} style={styles.bar} />
     </InverseTheme>
   ) : null;

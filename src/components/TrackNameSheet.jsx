@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 import {MAX_TRACK_NAME_LENGTH, normalizeTrackName} from '../domain/tracks/trackName';
 import {useIsKeyboardVisible} from '../hooks/useIsKeyboardVisible';
+import {useIsNarrowWindow} from '../hooks/useIsNarrowWindow';
 import {createStyleHook, useTheme} from '../theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
@@ -68,6 +69,9 @@ function NameField({initialText, error, onChange, onSubmit}) {
   const {t} = useTranslation();
   const {colors, isDark} = useTheme();
   const styles = useStyles();
+  // A narrow field needs two lines for the suggested name. Above the keyboard, they replace the label.
+  const isMultiline = useIsNarrowWindow();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const inputRef = useRef(null);
   const [text, setText] = useState(initialText);
 
@@ -83,14 +87,19 @@ function NameField({initialText, error, onChange, onSubmit}) {
 
   return (
     <View style={styles.field}>
-      <AppText variant="captionStrong" color="textSecondary">
-        {t('recording.name.label')}
-      </AppText>
+      {isMultiline && isKeyboardVisible ? null : (
+        <AppText variant="captionStrong" color="textSecondary">
+          {t('recording.name.label')}
+        </AppText>
+      )}
       <View style={styles.inputRow}>
         <TextInput
           ref={inputRef}
           aria-label={t('recording.name.label')}
           value={text}
+          multiline={isMultiline}
+          numberOfLines={isMultiline ? 2 : 1}
+          submitBehavior="blurAndSubmit"
           enterKeyHint="done"
           keyboardAppearance={isDark ? 'dark' : 'light'}
           selectionColor={colors.accentText}
@@ -123,6 +132,7 @@ const useStyles = createStyleHook(({colors, radii, spacing, touchTargets, typogr
   inputRow: {justifyContent: 'center'},
   input: {
     minHeight: touchTargets.medium,
+    paddingVertical: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: touchTargets.small + spacing.xs,
     borderWidth: 2,

@@ -1,6 +1,7 @@
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
+import {ForegroundKeepAwake} from '../components/ForegroundKeepAwake';
 import {SheetHost} from '../components/SheetHost';
 import {CameraScreen} from '../screens/Camera/CameraScreen';
 import {NavigationScreen} from '../screens/Navigation/NavigationScreen';
@@ -16,6 +17,8 @@ import {ROUTES} from './routes';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
+// From iOS 26, a swipe anywhere goes back by default, which would compete with scrubbing a profile.
+const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
 const SLIDE_UP = {animation: 'slide_from_bottom'};
 // A swipe from the edge pans the map on these screens; it must not leave them.
 const FULL_SCREEN_MAP = {...SLIDE_UP, gestureEnabled: false};
@@ -32,7 +35,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}}>
       <SheetHost>
-        <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
           <Stack.Screen name={ROUTES.runDetail} component={RunDetailScreen} />
           <Stack.Screen name={ROUTES.trackDetail} component={TrackDetailScreen} />
@@ -48,6 +51,7 @@ export function RootNavigator() {
           </Stack.Group>
         </Stack.Navigator>
         <IncomingFileHandler />
+        <ForegroundKeepAwake />
       </SheetHost>
     </NavigationContainer>
   );

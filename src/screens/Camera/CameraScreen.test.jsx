@@ -23,7 +23,7 @@ it('takes no photo and says why if the permission is denied', async () => {
 
   await press('Camera');
 
-  expect(await screen.findByText('Kufe may not use the camera')).toBeOnTheScreen();
+  expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Take photo'})).toBeNull();
 });
 
@@ -44,4 +44,14 @@ it('reports a photo that cannot be stored, and leaves no file', async () => {
 
   expect(await screen.findByText(/The photo could not be saved/)).toBeOnTheScreen();
   expect(listJpegFiles(device)).toEqual([]);
+});
+
+it('disables Done until the photo is stored', async () => {
+  const {press, services} = await renderRecording();
+  await press('Camera');
+  services.files.moveFile = () => new Promise(() => {});
+
+  await press('Take photo');
+
+  expect(screen.getByRole('button', {name: 'Done'})).toBeDisabled();
 });

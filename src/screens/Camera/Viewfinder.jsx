@@ -95,6 +95,7 @@ export function Viewfinder({trackId, onUnavailable, onDone}) {
           label={t('recording.camera.done')}
           variant={hasCaptured ? 'primary' : 'secondary'}
           size="glove"
+          isDisabled={isCapturing}
           onPress={onDone}
         />
       </View>
@@ -111,7 +112,7 @@ const useStyles = createStyleHook(({colors, radii, spacing, touchTargets}) => ({
     padding: spacing.lg,
   },
   hintText: {flexShrink: 1},
-  stage: {flex: 1, justifyContent: 'center', paddingHorizontal: spacing.sm},
+  stage: {flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.sm},
   frame: {
     width: '100%',
     maxHeight: '100%',

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
-import {ForegroundKeepAwake} from '../../components/ForegroundKeepAwake';
 import {IconButton} from '../../components/IconButton';
 import {RecordingBanner} from '../../components/RecordingBanner';
 import {useLiveTrackPoints} from '../../hooks/useLiveTrackPoints';
@@ -50,7 +49,6 @@ function RecordingView({track, points, onMinimize}) {
 
   return (
     <View style={styles.screen}>
-      <ForegroundKeepAwake />
       <RecordingMap
         track={track}
         points={points}

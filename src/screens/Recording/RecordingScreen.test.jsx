@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {getMapFeatures} from '../../../dev/map/mapQueries';
 import {createFix} from '../../../dev/testing/factories';
 import {renderRecorderApp, renderRecording} from '../../../dev/testing/renderRecording';
@@ -139,6 +139,17 @@ describe('permissions', () => {
     expect(device.getEffects().isKeptAwake).toBe(true);
   });
 
+  it('keeps the display on in the camera without background location', async () => {
+    const {device, press} = await renderRecording({
+      permissions: {location: 'granted', backgroundLocation: 'blocked'},
+    });
+
+    await press('Camera');
+
+    await findButton('Take photo');
+    expect(device.getEffects().isKeptAwake).toBe(true);
+  });
+
   it('warns about the battery only on the first background start of a session', async () => {
     const {press, pressRecordNew} = await renderRecording();
     expect(screen.getByText(BATTERY_WARNING)).toBeOnTheScreen();
@@ -156,7 +167,7 @@ describe('permissions', () => {
 
     await device.setPermission('location', 'blocked');
 
-    expect(await screen.findByText(/may no longer use your location/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Location access is off/)).toBeOnTheScreen();
     expect(await findButton('Resume')).toBeOnTheScreen();
   });
 });
@@ -197,6 +208,19 @@ describe('Stop', () => {
     expect(screen.getByLabelText(/^Distance, km: 0\.(79|80)$/)).toBeOnTheScreen();
   });
 
+  it('ignores Save while Continue recording is in progress', async () => {
+    const {press, services} = await stopAfterRide();
+    let finishStart;
+    services.backgroundTask.start = () => new Promise(resolve => (finishStart = resolve));
+    await press('Continue recording');
+    await waitFor(() => expect(finishStart).toBeDefined());
+
+    await press('Save');
+    await act(async () => finishStart());
+
+    expect(await findButton('Pause')).toBeOnTheScreen();
+  });
+
   it.each([
     ['   ', 'Enter a name.'],
     ['x'.repeat(61), 'Use at most 60 characters.'],
@@ -228,5 +252,19 @@ describe('Stop', () => {
 
     expect(await screen.findByText(/No tracks yet/)).toBeOnTheScreen();
     await waitFor(async () => expect(await countTracks(services)).toBe(0));
+  });
+
+  it('deletes the photos of a discarded track', async () => {
+    const {device, press} = await renderRecording();
+    await press('Camera');
+    await press('Take photo');
+    await screen.findByText('Photo 1 saved to your track');
+    await press('Done');
+
+    await press('Stop');
+    await press('Discard track');
+
+    await screen.findByText(/No tracks yet/);
+    expect(device.listFiles().filter(path => path.endsWith('.jpg'))).toEqual([]);
   });
 });

@@ -61,6 +61,9 @@ export function useStopFlow(track) {
   }
 
   async function saveName(name) {
+    if (isBusy.current) {
+      return;
+    }
     if (name !== outcome.suggestedName) {
       await dispatch(renameTrack(track.id, name));
     }
