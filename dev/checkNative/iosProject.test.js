@@ -18,6 +18,7 @@ const info = plist.parse(readProjectFile('ios/Kufe/Info.plist'));
 const xcodeProject = readProjectFile('ios/Kufe.xcodeproj/project.pbxproj');
 const podfile = readProjectFile('ios/Podfile');
 const appDelegateSource = readProjectFile('ios/Kufe/AppDelegate.swift');
+const sceneDelegateSource = readProjectFile('ios/Kufe/SceneDelegate.swift');
 
 function readInfoStrings(language) {
   const text = readProjectFile(`ios/Kufe/${language}.lproj/InfoPlist.strings`);
@@ -54,6 +55,14 @@ it.each(['LaunchMark.imageset', 'Page.colorset'])("has the launch screen's %s", 
   expect(checkProjectFileExists(`ios/Kufe/Images.xcassets/${assetName}/Contents.json`)).toBe(true);
 });
 
+it('uses the scene life cycle, which the iOS 27 SDK requires', () => {
+  const {UISceneConfigurations: configurations} = info.UIApplicationSceneManifest;
+  const [configuration] = configurations.UIWindowSceneSessionRoleApplication;
+
+  expect(configuration.UISceneDelegateClassName).toBe('$(PRODUCT_MODULE_NAME).SceneDelegate');
+  expect(xcodeProject).toContain('/* SceneDelegate.swift in Sources */,');
+});
+
 it('receives locations in the background', () => {
   expect(info.UIBackgroundModes).toEqual(['location']);
 });
@@ -68,7 +77,8 @@ it('opens a copy of a GPX file from another app', () => {
   expect(declaredType.UTTypeTagSpecification['public.filename-extension']).toContain('gpx');
   expect(info.CFBundleDocumentTypes[0].LSItemContentTypes).toContain(declaredType.UTTypeIdentifier);
   expect(info.LSSupportsOpeningDocumentsInPlace).toBe(false);
-  expect(appDelegateSource).toContain('RCTLinkingManager.application(');
+  expect(sceneDelegateSource).toContain('RCTLinkingManager.application(');
+  expect(appDelegateSource).toContain('launchOptions[.url] = launchUrl');
 });
 
 it('keeps the documents directory out of iCloud backups', () => {
