@@ -24,6 +24,26 @@ it('starts on Retry after the database could not be created', async () => {
   expect(await screen.findByText('4 runs')).toBeOnTheScreen();
 });
 
+describe('with an unreadable stored value', () => {
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
+
+  it('starts with the default settings', async () => {
+    await renderApp({prepare: ({services}) => services.settingsStorage.setItem('settings', '{')});
+
+    expect(await screen.findByText('Welcome to Kufe')).toBeOnTheScreen();
+  });
+
+  it('downloads the catalog again', async () => {
+    const {services, relaunch} = await renderApp();
+    await screen.findByText('4 runs');
+    await services.database.executeBatch([{sql: "UPDATE runs SET summary_json = '{'"}]);
+
+    await relaunch();
+
+    expect(await screen.findByText('4 runs')).toBeOnTheScreen();
+  });
+});
+
 it('offers a way out of a screen that fails to render', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   const {user, runtime} = await renderApp();

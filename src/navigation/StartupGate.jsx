@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StatusBar, View} from 'react-native';
+import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {FailurePage} from '../components/FailurePage';
 import {SledMark} from '../components/SledMark';
@@ -10,16 +10,6 @@ import {createStyleHook, useTheme} from '../theme';
 
 /** Shows `children` once the device's data is loaded and the first launch notice is acknowledged. */
 export function StartupGate({children}) {
-  const {isDark} = useTheme();
-  return (
-    <>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <StartupContent>{children}</StartupContent>
-    </>
-  );
-}
-
-function StartupContent({children}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();

@@ -22,6 +22,12 @@ export const startupReducer = slice.reducer;
 /** Returns 'loading', 'ready' or 'failed'. */
 export const selectStartupStatus = state => state.startup.status;
 
+/** Runs a step whose failure leaves a usable default, and so must not block access to the tracks. */
+function runOptionalStep(createThunk) {
+  return dispatch =>
+    dispatch(createThunk()).catch(error => console.warn(`${createThunk.name} failed`, error));
+}
+
 /** Loads everything that the first screen needs from the device, then refreshes the catalog. */
 export function startApp() {
   return async (dispatch, getState, {database}) => {
@@ -29,13 +35,16 @@ export function startApp() {
     try {
       await migrateDatabase(database);
       await Promise.all([
-        dispatch(loadSettings()),
-        dispatch(loadCachedCatalog()),
+        dispatch(runOptionalStep(loadSettings)),
+        dispatch(runOptionalStep(loadCachedCatalog)),
+        dispatch(runOptionalStep(checkPermissions)),
         dispatch(loadFavorites()),
-        dispatch(checkPermissions()),
         dispatch(initializeRecording()),
       ]);
-      await Promise.all([dispatch(initializeTracks()), dispatch(initializeOffline())]);
+      await Promise.all([
+        dispatch(initializeTracks()),
+        dispatch(runOptionalStep(initializeOffline)),
+      ]);
     } catch (error) {
       console.error('Start-up failed', error);
       dispatch(statusChanged('failed'));

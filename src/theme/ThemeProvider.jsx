@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import {StyleSheet, useColorScheme} from 'react-native';
+import {StatusBar, StyleSheet, useColorScheme} from 'react-native';
 import {darkColors, inverseColors, lightColors} from './colors';
 import {fonts, radii, shadows, spacing, touchTargets, typography} from './tokens';
 
@@ -10,10 +10,15 @@ const inverseTheme = {...tokens, isDark: true, colors: inverseColors};
 
 const ThemeContext = createContext(lightTheme);
 
-/** Provides the light or dark tokens, following the system setting. */
+/** Provides the light or dark tokens and status bar, following the system setting. */
 export function ThemeProvider({children}) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
-  return <ThemeContext value={theme}>{children}</ThemeContext>;
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </ThemeContext>
+  );
 }
 
 /** Provides the tokens for content on an ink card or an instrument page, in either theme. */
