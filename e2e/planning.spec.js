@@ -26,6 +26,15 @@ test('reads the elevation profile under a finger', async ({app, page}) => {
   await expect(page.getByText(/^[\d.]+\skm · [\d,]+\sm$/)).toBeVisible();
 });
 
+test('scrubs the elevation profile to its end with a drag', async ({app, page}) => {
+  await app.open();
+  await app.openRun('Firnauer Alm');
+
+  await app.swipe(page.getByRole('img', {name: /^Elevation profile/}), {deltaX: 160, deltaY: 40});
+
+  await expect(page.getByText(/^5\.3\skm · [\d,]+\sm$/)).toBeVisible();
+});
+
 test('shows the catalog’s age, the credits and the version in Settings', async ({app, page}) => {
   await app.open();
   const {region} = await app.fetchCatalog();

@@ -1,6 +1,7 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
 import Svg, {Circle, Line} from 'react-native-svg';
 import {interpolateAltitudeM} from '../../domain/geo/profile';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -9,6 +10,7 @@ import {AppText} from '../AppText';
 import {ProfileAxes} from './ProfileAxes';
 import {ProfileCurve} from './ProfileCurve';
 import {computeProfileLayout} from './profileLayout';
+import {useScrubGesture} from './useScrubGesture';
 
 /**
  * A chart of altitude against distance. With axes, a finger can scrub it.
@@ -37,6 +39,9 @@ export function ElevationProfile({
     () => computeProfileLayout({points, width, height, hasAxes}),
     [points, width, height, hasAxes],
   );
+  const scrubGesture = useScrubGesture(hasAxes, ({x}) =>
+    setScrubbedDistanceM(layout.getDistanceM(x)),
+  );
 
   const distanceM = scrubbedDistanceM ?? markerDistanceM;
   const altM = distanceM === null ? null : interpolateAltitudeM(layout.drawnPoints, distanceM);
@@ -48,58 +53,49 @@ export function ElevationProfile({
   });
 
   const handleLayout = ({nativeEvent}) => setWidth(nativeEvent.layout.width || width);
-  const handleScrub = ({nativeEvent}) =>
-    setScrubbedDistanceM(layout.getDistanceM(nativeEvent.locationX));
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={description}
-      style={{height}}
-      onLayout={handleLayout}
-      onStartShouldSetResponder={() => hasAxes}
-      onResponderGrant={handleScrub}
-      onResponderMove={handleScrub}
-    >
-      <View style={styles.drawing}>
-        <Svg width={width} height={height}>
-          {hasAxes ? <ProfileAxes layout={layout} /> : null}
-          <ProfileCurve layout={layout} color={color} sections={sections} />
+    <View accessible role="img" aria-label={description} style={{height}} onLayout={handleLayout}>
+      <GestureDetector gesture={scrubGesture} touchAction="pan-y">
+        <View collapsable={false} style={[styles.drawing, {height}]}>
+          <Svg width={width} height={height} style={styles.chart}>
+            {hasAxes ? <ProfileAxes layout={layout} /> : null}
+            <ProfileCurve layout={layout} color={color} sections={sections} />
+            {isScrubbed ? (
+              <Line
+                x1={layout.getX(distanceM)}
+                x2={layout.getX(distanceM)}
+                y1={layout.getY(altM)}
+                y2={layout.plot.bottom}
+                stroke={colors.accentText}
+                strokeDasharray="3 3"
+              />
+            ) : null}
+            {distanceM === null ? null : (
+              <Circle
+                cx={layout.getX(distanceM)}
+                cy={layout.getY(altM)}
+                r={6}
+                fill={colors.accent}
+                stroke={colors.white}
+                strokeWidth={2.5}
+              />
+            )}
+          </Svg>
           {isScrubbed ? (
-            <Line
-              x1={layout.getX(distanceM)}
-              x2={layout.getX(distanceM)}
-              y1={layout.getY(altM)}
-              y2={layout.plot.bottom}
-              stroke={colors.accentText}
-              strokeDasharray="3 3"
-            />
+            <AppText variant="captionStrong" color="page" style={styles.readout}>
+              {`${formatDistance(distanceM)} · ${formatMeters(altM)}`}
+            </AppText>
           ) : null}
-          {distanceM === null ? null : (
-            <Circle
-              cx={layout.getX(distanceM)}
-              cy={layout.getY(altM)}
-              r={6}
-              fill={colors.accent}
-              stroke={colors.white}
-              strokeWidth={2.5}
-            />
-          )}
-        </Svg>
-        {isScrubbed ? (
-          <AppText variant="captionStrong" color="page" style={styles.readout}>
-            {`${formatDistance(distanceM)} · ${formatMeters(altM)}`}
-          </AppText>
-        ) : null}
-      </View>
+        </View>
+      </GestureDetector>
     </View>
   );
 }
 
 const useStyles = createStyleHook(({colors, spacing}) => ({
-  // Touches land on the outer view, so `locationX` is relative to the chart.
-  drawing: {position: 'absolute', left: 0, right: 0, overflow: 'hidden', pointerEvents: 'none'},
+  drawing: {overflow: 'hidden', pointerEvents: 'box-only'},
+  chart: {position: 'absolute'},
   readout: {
     position: 'absolute',
     top: 0,

@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {createCatalog, createRun} from '../../../dev/testing/factories';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {getRunRowLabels, openRunDetail} from '../../../dev/testing/runListQueries';
@@ -111,7 +112,7 @@ it('reads the profile under a finger', async () => {
   const profile = screen.getByRole('img', {name: /^Elevation profile/});
   fireEvent(profile, 'layout', {nativeEvent: {layout: {width: 250}}});
 
-  fireEvent(profile, 'responderMove', {nativeEvent: {locationX: 142}});
+  act(() => fireGestureHandler(getByGestureTestId('profile-scrub'), [{x: 60}, {x: 142}]));
 
   expect(screen.getByText('1.0 km · 1,100 m')).toBeOnTheScreen();
 });
