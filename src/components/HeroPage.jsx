@@ -55,7 +55,7 @@ const useStyles = createStyleHook(({colors, spacing}) => ({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  opaqueHeader: {backgroundColor: colors.page},
+  opaqueHeader: {backgroundColor: colors.page, pointerEvents: 'auto'},
   title: {flex: 1},
   hero: {paddingHorizontal: spacing.sm, paddingTop: spacing.xs},
   content: {padding: spacing.page, gap: spacing.md},

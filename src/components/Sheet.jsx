@@ -3,14 +3,16 @@ import {useContext, useEffect, useId, useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   BackHandler,
+  Keyboard,
   KeyboardAvoidingView,
   Platform,
   Pressable,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
-import Animated, {FadeIn, FadeOut, SlideInDown, SlideOutDown} from 'react-native-reanimated';
+import Animated, {FadeIn, FadeInDown, FadeOut, SlideOutDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook} from '../theme';
 import {AppText} from './AppText';
@@ -53,11 +55,25 @@ function useAndroidBackButton(onPress) {
   }, [onPress]);
 }
 
+/** `SlideInDown` would end at a stale position if the content's height changed while it runs. */
+function createSlideIn(windowHeight) {
+  return FadeInDown.duration(ENTER_DURATION_MS).withInitialValues({
+    opacity: 1,
+    transform: [{translateY: windowHeight}],
+  });
+}
+
 function SheetPanel({overline, title, footer, onClose, children}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const {height: windowHeight} = useWindowDimensions();
   useAndroidBackButton(onClose);
+
+  // KeyboardAvoidingView ignores a keyboard that is already open, which would cover the sheet.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.overlay, {paddingTop: insets.top}]}>
@@ -73,7 +89,7 @@ function SheetPanel({overline, title, footer, onClose, children}) {
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        entering={SlideInDown.duration(ENTER_DURATION_MS)}
+        entering={createSlideIn(windowHeight)}
         exiting={SlideOutDown.duration(EXIT_DURATION_MS)}
         style={[styles.panel, {paddingBottom: Math.max(insets.bottom, 16)}]}
       >
