@@ -13,12 +13,14 @@ import {AppText} from './AppText';
 import {DifficultyBadge} from './DifficultyBadge';
 import {RunPicture} from './RunPicture';
 import {Touchable} from './Touchable';
+import {useRowStyles} from './useRowStyles';
 
 /** A run summary. With a `position` it shows the distance. `onPress` receives the run's id. */
 export const RunRow = memo(function RunRowContent({run, position, onPress, style}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
+  const rowStyles = useRowStyles();
   const isNarrow = useIsNarrowWindow();
   const {formatNumber, formatDuration} = useFormatters();
   const isFavorite = useSelector(state => selectUserLists(state).favoriteRunIds.has(run.id));
@@ -29,13 +31,14 @@ export const RunRow = memo(function RunRowContent({run, position, onPress, style
     ? t('runs.distanceAway', {distance: formatNumber(distanceKm, distanceKm < 9.95 ? 1 : 0)})
     : null;
   const lengthLabel = t('runs.kilometers', {distance: formatNumber(run.lengthKm, 1)});
-  const durationLabel = run.durationMin === null ? null : formatDuration(run.durationMin);
+  const hasDuration = run.durationMin !== null;
+  const durationLabel = hasDuration ? formatDuration(run.durationMin) : t('runs.durationUnknown');
   const labelParts = [
     run.name,
     run.place,
     distanceLabel,
     lengthLabel,
-    durationLabel ?? t('runs.durationUnknown'),
+    durationLabel,
     t(`common.difficulty.${run.difficulty}`),
     isFavorite && t('runs.favorite'),
     isSaved && t('runs.savedOffline'),
@@ -45,14 +48,14 @@ export const RunRow = memo(function RunRowContent({run, position, onPress, style
     <Touchable
       testID="run-row"
       aria-label={labelParts.filter(Boolean).join(', ')}
-      style={[styles.row, style]}
+      style={[rowStyles.row, style]}
       onPress={() => onPress(run.id)}
     >
       <RunPicture
         imageUrl={run.thumbnailUrl}
         style={[styles.thumbnail, isNarrow && styles.narrowThumbnail]}
       />
-      <View style={styles.texts}>
+      <View style={rowStyles.texts}>
         <View style={styles.titleLine}>
           <AppText variant={isNarrow ? 'bodyStrong' : 'rowTitle'} style={styles.name}>
             {run.name}
@@ -63,14 +66,14 @@ export const RunRow = memo(function RunRowContent({run, position, onPress, style
         <AppText variant="caption" color="textSecondary">
           {[run.place, distanceLabel].filter(Boolean).join(' · ')}
         </AppText>
-        <View style={styles.figures}>
+        <View style={rowStyles.figures}>
           <AppText variant="bodyStrong">{lengthLabel}</AppText>
           <AppText
-            variant={durationLabel ? 'bodyStrong' : 'caption'}
-            color={durationLabel ? 'text' : 'textSecondary'}
-            style={styles.duration}
+            variant={hasDuration ? 'bodyStrong' : 'caption'}
+            color={hasDuration ? 'text' : 'textSecondary'}
+            style={rowStyles.duration}
           >
-            {durationLabel ?? t('runs.noDuration')}
+            {durationLabel}
           </AppText>
           <DifficultyBadge difficulty={run.difficulty} />
         </View>
@@ -79,28 +82,9 @@ export const RunRow = memo(function RunRowContent({run, position, onPress, style
   );
 });
 
-const useStyles = createStyleHook(({colors, radii, shadows, spacing}) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.sm,
-    paddingRight: spacing.lg,
-    borderRadius: radii.card,
-    backgroundColor: colors.card,
-    ...shadows.card,
-  },
+const useStyles = createStyleHook(({radii, spacing}) => ({
   thumbnail: {width: 100, height: 100, borderRadius: radii.thumbnail},
   narrowThumbnail: {width: 76, height: 92},
-  texts: {flex: 1, gap: 2},
   titleLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   name: {flex: 1},
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.md,
-    marginTop: spacing.xs + 2,
-  },
-  duration: {flexGrow: 1},
 }));

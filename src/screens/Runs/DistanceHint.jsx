@@ -47,7 +47,7 @@ const useStyles = createStyleHook(({spacing, touchTargets}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
   },
   text: {flex: 1},
 }));

@@ -66,7 +66,7 @@ const useStyles = createStyleHook(({spacing}) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.xs,
-    paddingVertical: 2,
+    paddingVertical: spacing.xs,
   },
   sampleText: {flex: 1},
 }));
