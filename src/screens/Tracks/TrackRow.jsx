@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {Pressable} from 'react-native-gesture-handler';
 import {AppText} from '../../components/AppText';
 import {SledMark} from '../../components/SledMark';
+import {useRowStyles} from '../../components/useRowStyles';
 import {getTrackDateMs} from '../../domain/tracks/trackList';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
@@ -16,6 +17,7 @@ import {TrackShape} from './TrackShape';
 export const TrackRow = memo(function TrackRowContent({track, onPress, onDelete}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const rowStyles = useRowStyles();
   const isNarrow = useIsNarrowWindow();
   const {formatDate, formatDuration, formatKilometers} = useFormatters();
   const {name, source, durationS, rideCount, photoCount} = track;
@@ -44,23 +46,23 @@ export const TrackRow = memo(function TrackRowContent({track, onPress, onDelete}
         onAccessibilityAction={({nativeEvent}) =>
           nativeEvent.actionName === 'delete' && onDelete(track)
         }
-        style={({pressed}) => [styles.row, pressed && styles.pressed]}
+        style={({pressed}) => [rowStyles.row, pressed && styles.pressed]}
         onPress={() => onPress(track)}
       >
         <TrackShape shape={track.shape} size={isNarrow ? 68 : 84} isPoint={track.distanceM === 0} />
-        <View style={styles.texts}>
+        <View style={rowStyles.texts}>
           <AppText variant={isNarrow ? 'bodyStrong' : 'rowTitle'} numberOfLines={4}>
             {name}
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {origin.join(isNarrow ? '\n' : ' · ')}
           </AppText>
-          <View style={styles.figures}>
+          <View style={rowStyles.figures}>
             <AppText variant="bodyStrong">{distance}</AppText>
             <AppText
               variant={durationS === null ? 'caption' : 'bodyStrong'}
               color={durationS === null ? 'textSecondary' : 'text'}
-              style={styles.duration}
+              style={rowStyles.duration}
             >
               {duration}
             </AppText>
@@ -91,27 +93,8 @@ function Count({icon: Icon, count}) {
   );
 }
 
-const useStyles = createStyleHook(({colors, radii, shadows, spacing}) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.sm,
-    paddingRight: spacing.lg,
-    borderRadius: radii.card,
-    backgroundColor: colors.card,
-    ...shadows.card,
-  },
+const useStyles = createStyleHook(({colors, spacing}) => ({
   pressed: {backgroundColor: colors.inset},
-  texts: {flex: 1, gap: 2, paddingVertical: spacing.xs},
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.md,
-    marginTop: spacing.xs,
-  },
-  duration: {flexGrow: 1},
   counts: {flexDirection: 'row', gap: spacing.md},
   count: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
 }));
