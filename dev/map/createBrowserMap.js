@@ -150,7 +150,9 @@ export function createBrowserMap(container, initialProps, {maplibre, icons, tran
     addMarker(element, coordinates) {
       // The role keeps maplibre-gl from making the wrapper a second button.
       element.setAttribute('role', 'group');
-      const marker = new maplibre.Marker({element}).setLngLat(coordinates).addTo(map);
+      const marker = new maplibre.Marker({element, anchor: 'bottom'})
+        .setLngLat(coordinates)
+        .addTo(map);
       return () => {
         marker.remove();
       };

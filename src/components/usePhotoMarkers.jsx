@@ -2,9 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ROUTES} from '../navigation/routes';
-import {PhotoThumbnail} from './PhotoThumbnail';
-
-const PIN_SIZE = 44;
+import {PhotoPin} from './PhotoPin';
 
 /** Returns a map marker, which opens the viewer, for each of `useTrackPhotos` that has a position. */
 export function usePhotoMarkers(photos) {
@@ -16,7 +14,7 @@ export function usePhotoMarkers(photos) {
       id,
       position: {lat, lon},
       label: t('recording.photo.pin', {number: index + 1}),
-      content: <PhotoThumbnail uri={uri} size={PIN_SIZE} />,
+      content: <PhotoPin uri={uri} />,
       onPress: () => navigation.navigate(ROUTES.photo, {trackId, photoId: id}),
     }));
     return markers.filter(marker => marker.position.lat !== null);

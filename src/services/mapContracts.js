@@ -29,7 +29,7 @@
  * @property {string} id
  * @property {Position} position
  * @property {string} label For screen readers.
- * @property {React.ReactElement} content
+ * @property {React.ReactElement} content Its bottom center is at `position`.
  * @property {() => void} onPress
  */
 

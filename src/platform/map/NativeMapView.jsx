@@ -1,11 +1,20 @@
-import {Camera, Images, Map as MapLibreMap, Marker} from '@maplibre/maplibre-react-native';
-import {useEffect, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Camera, Images, Map as MapLibreMap, Marker, TransformRequestManager} from '@maplibre/maplibre-react-native';
+import {useEffect, useMemo, useRef, useState} from 'react';
+import {Platform, StyleSheet, View} from 'react-native';
 
 import {toCoordinates} from '../../map/coordinates';
 import {NativeOverlay} from './NativeOverlay';
 
 const ACTIVATE_ACTIONS = [{name: 'activate'}];
+
+// On iOS every new map starts to load MapLibre's hosted demo style before it receives the app's.
+if (Platform.OS === 'ios') {
+  TransformRequestManager.addUrlTransform({
+    id: 'block-demo-style',
+    find: '^https://demotiles\\.maplibre\\.org/.*',
+    replace: 'about:blank',
+  });
+}
 
 // Android tests for a key's presence, so an absent value must not be passed as undefined.
 function toViewState({bounds, center, zoom, padding}) {
@@ -20,9 +29,13 @@ function toCameraStop(camera) {
   return {...toViewState(camera), duration: camera.durationMs, ...easing};
 }
 
-/** @type {import('../../services/mapContracts').MapView} */
-export function NativeMapView({
-  mapStyle,
+function isGesture({userInteraction, animated}) {
+  // Android reports the app's own animations as user interaction. iOS animates a double tap's zoom.
+  return userInteraction && (Platform.OS === 'ios' || !animated);
+}
+
+function StyledMap({
+  styleJson,
   icons,
   camera,
   zoomRange,
@@ -41,21 +54,21 @@ export function NativeMapView({
   useEffect(() => {
     if (isLoaded && camera !== appliedCameraRef.current) {
       appliedCameraRef.current = camera;
-      cameraRef.current.setStop(toCameraStop(camera));
+      // It rejects only if the native view is gone, and then there is nothing to move.
+      cameraRef.current.setStop(toCameraStop(camera)).catch(() => {});
     }
   }, [camera, isLoaded]);
 
-  // Android also reports some of the app's own animations as user interaction.
   const handleRegionWillChange = ({nativeEvent}) => {
-    if (nativeEvent.userInteraction && !nativeEvent.animated) {
+    if (isGesture(nativeEvent)) {
       onPan?.();
     }
   };
 
   return (
     <MapLibreMap
-      style={StyleSheet.absoluteFill}
-      mapStyle={mapStyle}
+      style={Platform, StyleSheet.absoluteFill}
+      mapStyle={styleJson}
       // A surface view ignores rounded corners and screen transitions.
       androidView="texture"
       attribution={false}
@@ -86,6 +99,7 @@ export function NativeMapView({
           key={marker.id}
           id={marker.id}
           lngLat={toCoordinates(marker.position)}
+          anchor="bottom"
           onPress={event => {
             event.stopPropagation();
             marker.onPress();
@@ -104,4 +118,13 @@ export function NativeMapView({
       ))}
     </MapLibreMap>
   );
+}
+
+/** @type {import('../../services/mapContracts').MapView} */
+export function NativeMapView({mapStyle, ...mapProps}) {
+  // The library would serialize an object again on every render.
+  const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
+  // A new style gets a new map. When its style changes, Android adds the sources back in hash
+  // order, and drops their layers if the previous style was still loading.
+  return <StyledMap key={styleJson} styleJson={styleJson} {...mapProps} />;
 }
