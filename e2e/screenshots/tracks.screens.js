@@ -146,6 +146,16 @@ test('list', async ({app, device, page, capture}) => {
   await scrollToTop(findTrackRow(page, ROUTE));
   await scrollToTop(findTrackRow(page, 'Seeblick'));
   await capture('tracks-list-earlier-winter');
+
+  // A deletion reloads the list.
+  await page.evaluate(() => {
+    window.simulator.runtime.services.database.executeQuery = () =>
+      Promise.reject(new Error('I/O'));
+  });
+  await app.swipe(findTrackRow(page, 'Seeblick'), {deltaX: -120});
+  await pressButton({app, page}, 'common.delete');
+  await page.getByText(app.t('tracks.loadFailed')).waitFor();
+  await capture('tracks-load-failed');
 });
 
 test('detail', async ({app, device, page, capture}) => {
@@ -214,6 +224,17 @@ test('unreadable points', async ({app, device, page, capture}) => {
   await capture('track-detail-unreadable');
 });
 
+test('loading points', async ({app, device, page, capture}) => {
+  await openWithTracks({app, device, page});
+  await page.evaluate(() => {
+    window.simulator.runtime.services.database.executeQuery = () => new Promise(() => {});
+  });
+
+  await findTrackRow(page, FAMILY_DAY).click();
+  await page.getByRole('button', {name: app.t('tracks.follow')}).waitFor();
+  await capture('track-detail-loading');
+});
+
 test('backup', async ({app, device, page, capture}) => {
   const fixtures = {app, device, page};
   await openWithTracks(fixtures);
@@ -231,4 +252,15 @@ test('backup', async ({app, device, page, capture}) => {
   await restoreFile(fixtures, Buffer.from('Milk, eggs, bread'));
   await page.getByText(app.t('tracks.backup.restore.failureTitle')).waitFor();
   await capture('backup-refused');
+  await pressButton(fixtures, 'common.ok');
+
+  // Each copy takes long enough to report progress, and the archive is never finished.
+  await page.evaluate(() => {
+    const {archive, files} = window.simulator.runtime.services;
+    files.copyFile = () => new Promise(resolve => setTimeout(resolve, 50));
+    archive.createZip = () => new Promise(() => {});
+  });
+  await pressButton(fixtures, 'tracks.backup.create.action');
+  await page.getByRole('progressbar').waitFor();
+  await capture('backup-progress');
 });

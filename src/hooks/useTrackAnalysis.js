@@ -7,6 +7,7 @@ import {loadTrackPoints} from '../store/tracksSlice';
 export function useTrackAnalysis(trackId) {
   const dispatch = useDispatch();
   const [result, setResult] = useState(null);
+  const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
     let isCurrent = true;
@@ -18,8 +19,17 @@ export function useTrackAnalysis(trackId) {
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, trackId]);
+  }, [dispatch, retryCount, trackId]);
+
+  function retry() {
+    setResult(null);
+    setRetryCount(retryCount + 1);
+  }
 
   const isLoaded = result?.trackId === trackId;
-  return {analysis: isLoaded ? result.analysis : null, hasFailed: isLoaded && !result.analysis};
+  return {
+    analysis: isLoaded ? result.analysis : null,
+    hasFailed: isLoaded && !result.analysis,
+    retry,
+  };
 }

@@ -31,7 +31,7 @@ export function TrackDetailScreen({navigation, route}) {
   // A deleted track stays on the page while the page slides away.
   const [deletedTrack, setDeletedTrack] = useState(null);
   const track = useSelector(state => selectTrack(state, trackId)) ?? deletedTrack;
-  const {analysis, hasFailed} = useTrackAnalysis(trackId);
+  const {analysis, hasFailed, retry} = useTrackAnalysis(trackId);
   const photos = useTrackPhotos(trackId);
 
   const openMap = descentIndex => navigation.navigate(ROUTES.trackMap, {trackId, descentIndex});
@@ -79,7 +79,10 @@ export function TrackDetailScreen({navigation, route}) {
           message={t('tracks.import.skippedPoints', {count: skippedPointCount})}
         />
       ) : null}
-      {track.pointCount > 1 ? (
+      {hasFailed ? (
+        <Button label={t('common.retry')} variant="secondary" size="small" onPress={retry} />
+      ) : null}
+      {track.pointCount > 1 && !hasFailed ? (
         <Button
           icon={Navigation}
           label={t('tracks.follow')}

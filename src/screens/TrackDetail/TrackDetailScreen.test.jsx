@@ -53,6 +53,19 @@ it('opens a photo from its pin after the documents directory has moved', async (
   expect(new Set(shownUris)).toContain(`file://${device.listFiles()[0]}`);
 });
 
+it('loads the points again after a failure', async () => {
+  const {pressButton, runtime} = await renderTracks({tracks: [{name: 'Alm'}]});
+  const executeQuery = jest.spyOn(runtime.services.database, 'executeQuery');
+  executeQuery.mockRejectedValue(new Error('disk I/O error'));
+  await pressButton(/^Alm/);
+  await screen.findByText('The line of this track could not be loaded.');
+  executeQuery.mockRestore();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Elevation profile')).toBeOnTheScreen();
+});
+
 it('shows a new name in the list', async () => {
   const {user, pressButton} = await openTrack();
   await pressButton('Rename');

@@ -1,6 +1,6 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {FigureRow} from '../../components/FigureRow';
 import {HeroCard} from '../../components/HeroCard';
@@ -55,8 +55,15 @@ export function TrackHero({track, analysis, hasFailed, photos, onOpenMap}) {
     );
   }
 
+  const media = (
+    <View style={[styles.media, {height}]}>
+      {renderMap()}
+      <View style={styles.outline} />
+    </View>
+  );
+
   return (
-    <HeroCard media={<View style={[styles.media, {height}]}>{renderMap()}</View>}>
+    <HeroCard media={media}>
       <View style={styles.titles}>
         <AppText variant={isNarrow ? 'tiny' : 'captionStrong'} color="textSecondary">
           {`${date} · ${t(`tracks.source.${track.source}`)}`}
@@ -70,8 +77,18 @@ export function TrackHero({track, analysis, hasFailed, photos, onOpenMap}) {
   );
 }
 
-const useStyles = createStyleHook(({colors, spacing}) => ({
-  media: {backgroundColor: colors.inset},
+const useStyles = createStyleHook(({colors, radii, spacing}) => ({
+  media: {backgroundColor: colors.card},
+  // Snow has the color of the page, so the map needs an edge.
+  outline: {
+    ...StyleSheet.absoluteFill,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    pointerEvents: 'none',
+  },
   titles: {gap: spacing.xs},
   failure: {
     flex: 1,

@@ -19,7 +19,7 @@ export function TrackMapScreen({route}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const track = useSelector(state => selectTrack(state, trackId));
-  const {analysis, hasFailed} = useTrackAnalysis(trackId);
+  const {analysis, hasFailed, retry} = useTrackAnalysis(trackId);
   const photos = useTrackPhotos(trackId);
 
   const headerTop = insets.top + spacing.md;
@@ -30,7 +30,13 @@ export function TrackMapScreen({route}) {
 
   return (
     <View style={styles.page}>
-      {hasFailed ? <FailurePage title={t('tracks.map.loadFailed')} /> : null}
+      {hasFailed ? (
+        <FailurePage
+          title={t('tracks.map.loadFailed')}
+          actionLabel={t('common.retry')}
+          onAction={retry}
+        />
+      ) : null}
       {track && analysis ? (
         <TrackMap
           track={track}

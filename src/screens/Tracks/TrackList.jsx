@@ -14,9 +14,9 @@ export function TrackList({tracks, bottomInset, onOpen, onDelete}) {
   const {spacing} = useTheme();
   const items = useMemo(() => buildTrackListItems(tracks), [tracks]);
 
-  function renderItem({item}) {
+  function renderItem({item, index}) {
     if (item.type === 'winter') {
-      return <WinterTotals totals={item} />;
+      return <WinterTotals totals={item} isFirst={index === 0} />;
     }
     if (item.type === 'month') {
       return <MonthHeading date={item.date} />;

@@ -8,7 +8,7 @@ import {createStyleHook} from '../../theme';
 
 const MAX_DISTANCE_WITH_DECIMAL_M = 99_950;
 
-export function WinterTotals({totals}) {
+export function WinterTotals({totals, isFirst}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatKilometers, formatNumber} = useFormatters();
@@ -16,7 +16,7 @@ export function WinterTotals({totals}) {
   const digitCount = rideDistanceM < MAX_DISTANCE_WITH_DECIMAL_M ? 1 : 0;
 
   return (
-    <HeroCard style={styles.card}>
+    <HeroCard style={[styles.card, !isFirst && styles.laterCard]}>
       <View style={styles.header}>
         <AppText role="heading" variant="bodyStrong">
           {t('tracks.winter.title', {start: year, end: String(year + 1).slice(2)})}
@@ -42,6 +42,7 @@ export function WinterTotals({totals}) {
 
 const useStyles = createStyleHook(({spacing}) => ({
   card: {marginBottom: spacing.md},
+  laterCard: {marginTop: spacing.lg},
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
