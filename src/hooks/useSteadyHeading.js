@@ -12,5 +12,5 @@ export function useSteadyHeading(headingDeg) {
   if (hasTurned) {
     setSteadyDeg(headingDeg);
   }
-  return steadyDeg;
+  return headingDeg === null ? null : steadyDeg;
 }

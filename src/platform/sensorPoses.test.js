@@ -129,6 +129,20 @@ describe(`raw ${Platform.OS} readings of random poses`, () => {
     await fc.assert(property, PROPERTY_OPTIONS);
   });
 
+  it('give the true heading within 1° at every pitch from flat to overhead', async () => {
+    const poses = fc.record({headingDeg: createRange(0, 360), pitchDeg: createRange(-44, 170)});
+
+    const property = fc.asyncProperty(poses, ALPINE_FIXES, async (pose, fix) => {
+      const rotations = [
+        ['z', -pose.headingDeg],
+        ['x', pose.pitchDeg],
+      ];
+
+      expectAngle((await measureOrientation(rotations, fix)).headingDeg, pose.headingDeg, 1);
+    });
+    await fc.assert(property, PROPERTY_OPTIONS);
+  });
+
   it("give the camera's heading, pitch and roll within 1°", async () => {
     const property = fc.asyncProperty(createPoses(70, 180), ALPINE_FIXES, async (pose, fix) => {
       const {cameraPose} = await measureOrientation(listUprightRotations(pose), fix);

@@ -1,9 +1,13 @@
 import {computeDistanceM} from '../domain/geo/distance';
 import {computeGeomagneticModel} from '../domain/instruments/geomagneticModel';
 import {computeOrientation, smoothOrientationSample} from '../domain/instruments/orientation';
+import {appendPoint} from '../domain/instruments/timeSeries';
 
 // In the Alps the declination changes by less than 0.05° over this distance.
 const MODEL_REFRESH_DISTANCE_M = 10_000;
+
+// The worst accuracy of this window is reported, so that noise does not toggle the calibration hint.
+const ACCURACY_WINDOW_MS = 1000;
 
 /**
  * Shares one orientation sensor subscription between all consumers, and stops it with the last one.
@@ -14,6 +18,7 @@ export function createOrientationWatch(sensors, locationWatch) {
   let stopSensor = null;
   let isUnavailable = false;
   let smoothedSample = null;
+  let accuracySeries = [];
   let lastOrientation = null;
   let model = null;
   let modelPosition = null;
@@ -30,12 +35,16 @@ export function createOrientationWatch(sensors, locationWatch) {
     refreshModel();
     const candidateSample = smoothOrientationSample(smoothedSample, sample);
     const orientation = computeOrientation(candidateSample, model);
-    if (orientation !== null) {
-      isUnavailable = false;
-      smoothedSample = candidateSample;
-      lastOrientation = orientation;
-      subscribers.forEach(subscriber => subscriber.onOrientation(orientation));
+    if (orientation === null) {
+      return;
     }
+    isUnavailable = false;
+    smoothedSample = candidateSample;
+    const accuracyPoint = {timestampMs: sample.timestampMs, value: orientation.accuracyDeg};
+    accuracySeries = appendPoint(accuracySeries, accuracyPoint, ACCURACY_WINDOW_MS);
+    const accuracyDeg = Math.max(...accuracySeries.map(point => point.value));
+    lastOrientation = {...orientation, accuracyDeg};
+    subscribers.forEach(subscriber => subscriber.onOrientation(lastOrientation));
   }
 
   function handleUnavailable() {
@@ -49,6 +58,7 @@ export function createOrientationWatch(sensors, locationWatch) {
     if (subscribers.size === 1) {
       isUnavailable = false;
       smoothedSample = null;
+      accuracySeries = [];
       lastOrientation = null;
       stopSensor = sensors.watchOrientation(handleSample, handleUnavailable);
     } else if (isUnavailable) {

@@ -50,6 +50,27 @@ it('shows the calibration hint only while the accuracy is worse than 30°', asyn
   expect(screen.queryByText('Compass needs calibrating')).toBeNull();
 });
 
+it('keeps the calibration hint while the accuracy fluctuates around 30°', async () => {
+  const {device} = await renderTool('Compass', {compass: {headingAccuracyDeg: 32}});
+  await device.holdPose({});
+
+  await device.setState({compass: {headingAccuracyDeg: 28}});
+  await device.holdPose({}, 200);
+
+  expect(screen.getByText('Compass needs calibrating')).toBeOnTheScreen();
+});
+
+it('drops the old heading if no reading follows a return from the background', async () => {
+  const {device} = await renderTool('Compass', {pose: {headingDeg: 95}});
+  await device.setForeground(false);
+  await device.setState({compass: {fieldScale: 0}});
+
+  await device.setForeground(true);
+  await advanceTime(2000);
+
+  expect(screen.queryByText('95°')).toBeNull();
+});
+
 it('shows how to calibrate while the magnetometer gives no field', async () => {
   await renderTool('Compass', {compass: {fieldScale: 0}});
 
