@@ -68,6 +68,10 @@ function listPlacements({bearingDeg, elevationDeg}, {widthPx, heightPx}, degPerP
   return placements;
 }
 
+function isWithinAngle(firstDeg, secondDeg, maxOffsetDeg) {
+  return Math.abs(computeTurnDeg(firstDeg, secondDeg)) < maxOffsetDeg;
+}
+
 // Returns the first of the placements that leave the most `sightings` room for a leader line.
 function selectPlacement(placements, sightings, gapDeg) {
   const coveredCounts = placements.map(
@@ -106,11 +110,18 @@ export function layOutPeakLabels(sightings, focalLengthPx, measureLabel) {
   const labels = [];
   skyline.forEach((sighting, index) => {
     const size = measureLabel(sighting.peak);
+    const reachDeg = size.widthPx * degPerPx + gapDeg;
+    const nearbyPlacements = placements.filter(({leader, box}) =>
+      isWithinAngle(sighting.bearingDeg, leader.left, reachDeg + box.width),
+    );
     const freePlacements = listPlacements(sighting, size, degPerPx).filter(
-      candidate => !placements.some(other => doPlacementsCollide(candidate, other, gapDeg)),
+      candidate => !nearbyPlacements.some(other => doPlacementsCollide(candidate, other, gapDeg)),
     );
     if (freePlacements.length > 0) {
-      const placement = selectPlacement(freePlacements, skyline.slice(index + 1), gapDeg);
+      const lowerNeighbors = skyline
+        .slice(index + 1)
+        .filter(({bearingDeg}) => isWithinAngle(sighting.bearingDeg, bearingDeg, reachDeg));
+      const placement = selectPlacement(freePlacements, lowerNeighbors, gapDeg);
       placements.push(placement);
       labels.push({
         sighting,

@@ -1,4 +1,5 @@
 import {computeBearingDeg, computeTurnDeg, toDegrees} from '../geo/angles';
+import {computeBounds, isInsideBounds} from '../geo/bounds';
 import {computeDistanceM, EARTH_RADIUS_M} from '../geo/distance';
 
 export const MAX_PEAK_DISTANCE_M = 30_000;
@@ -28,10 +29,12 @@ export function updateObserver(observer, fix) {
   if (observer === null) {
     return fix;
   }
-  const hasMoved = computeDistanceM(observer, fix) > OBSERVER_UPDATE_DISTANCE_M;
+  const minDistanceM = Math.max(OBSERVER_UPDATE_DISTANCE_M, fix.accuracyM);
+  const minHeightM = Math.max(OBSERVER_UPDATE_HEIGHT_M, fix.altAccuracyM ?? 0);
+  const hasMoved = computeDistanceM(observer, fix) > minDistanceM;
   const hasNewAltitude =
     fix.altM !== null &&
-    (observer.altM === null || Math.abs(fix.altM - observer.altM) > OBSERVER_UPDATE_HEIGHT_M);
+    (observer.altM === null || Math.abs(fix.altM - observer.altM) > minHeightM);
   return hasMoved || hasNewAltitude ? fix : observer;
 }
 
@@ -48,8 +51,9 @@ export function computeElevationDeg(heightM, distanceM) {
  */
 export function computeSightings(peaks, observer) {
   const observerAltM = observer.altM ?? FALLBACK_OBSERVER_ALT_M;
+  const bounds = computeBounds([observer], MAX_PEAK_DISTANCE_M);
   const sightings = [];
-  for (const peak of peaks) {
+  for (const peak of peaks.filter(candidate => isInsideBounds(candidate, bounds))) {
     const distanceM = computeDistanceM(observer, peak);
     if (distanceM >= MIN_PEAK_DISTANCE_M && distanceM <= MAX_PEAK_DISTANCE_M) {
       sightings.push({

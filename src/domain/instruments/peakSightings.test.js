@@ -66,6 +66,13 @@ describe('updateObserver', () => {
     expect(updateObserver(OBSERVER, fix)).toBe(OBSERVER);
   });
 
+  it.each([
+    ['position', {lat: OBSERVER.lat + 0.0009, accuracyM: 150}],
+    ['altitude', {altM: OBSERVER.altM + 30, altAccuracyM: 40}],
+  ])("ignores a change of %s within the fix's own accuracy", (quantity, overrides) => {
+    expect(updateObserver(OBSERVER, createFix(overrides))).toBe(OBSERVER);
+  });
+
   it('follows a move of 100 m', () => {
     const fix = createFix({lat: OBSERVER.lat + 0.0009});
 
