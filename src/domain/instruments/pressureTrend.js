@@ -3,8 +3,8 @@ import {appendPoint, computeRatePerMin, computeSpanMs} from './timeSeries';
 const TREND_WINDOW_MS = 120_000;
 const MIN_TREND_SPAN_MS = 20_000;
 
-// About one metre of height per minute, which is above the noise of a phone's barometer.
-const MIN_TREND_HPA_PER_MIN = 0.1;
+// About two metres of height, which is more than sensor noise or lifting the phone causes.
+const MIN_TREND_CHANGE_HPA = 0.2;
 
 /** Returns the pressure series of the trend window that ends with the barometer's `sample`. */
 export function appendPressureSample(series, sample) {
@@ -14,12 +14,13 @@ export function appendPressureSample(series, sample) {
 
 /** @returns {'rising'|'falling'|'steady'|null} Null while the series is too short. */
 export function computePressureTrend(series) {
-  if (computeSpanMs(series) < MIN_TREND_SPAN_MS) {
+  const spanMs = computeSpanMs(series);
+  if (spanMs < MIN_TREND_SPAN_MS) {
     return null;
   }
-  const rateHpaPerMin = computeRatePerMin(series);
-  if (Math.abs(rateHpaPerMin) < MIN_TREND_HPA_PER_MIN) {
+  const changeHpa = (computeRatePerMin(series) * spanMs) / 60_000;
+  if (Math.abs(changeHpa) < MIN_TREND_CHANGE_HPA) {
     return 'steady';
   }
-  return rateHpaPerMin > 0 ? 'rising' : 'falling';
+  return changeHpa > 0 ? 'rising' : 'falling';
 }

@@ -26,6 +26,12 @@ it('is steady under sensor noise of ±0.05 hPa', () => {
   expect(computePressureTrend(series)).toBe('steady');
 });
 
+it('is steady when the phone is lifted by one metre, or 0.11 hPa', () => {
+  const series = createSeries(20, timeS => (timeS < 10 ? 900 : 899.89));
+
+  expect(computePressureTrend(series)).toBe('steady');
+});
+
 it('ignores a change that is more than two minutes old', () => {
   expect(computePressureTrend(createSeries(200, timeS => (timeS < 60 ? 910 : 900)))).toBe('steady');
 });
