@@ -43,10 +43,10 @@ it('waits instead of showing 0 m for a fix without an altitude', async () => {
   expect(await screen.findByText('Waiting for an altitude')).toBeOnTheScreen();
 });
 
-it('does not present an old fix as the current altitude', async () => {
+it('does not present a fix of 90 s ago as the current altitude', async () => {
   const {device} = await renderTool('Altimeter', {position: null});
 
-  await device.emitFixes([createFix({timestampMs: Date.now() - 60 * 60_000})]);
+  await device.emitFixes([createFix({timestampMs: Date.now() - 90_000})]);
 
   expect(screen.getByText('Finding your position')).toBeOnTheScreen();
 });

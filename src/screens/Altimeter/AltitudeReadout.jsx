@@ -24,7 +24,7 @@ export function AltitudeReadout({fix}) {
           allowFontScaling={false}
           style={[
             styles.text,
-            {fontSize, lineHeight: fontSize * 1.2, letterSpacing: -fontSize / 25},
+            {fontSize, lineHeight: fontSize * 1.2, letterSpacing: -fontSize / 50},
           ]}
         >
           {formatNumber(fix.altM)}
@@ -40,9 +40,10 @@ export function AltitudeReadout({fix}) {
 }
 
 const useStyles = createStyleHook(({colors, spacing}) => ({
-  stage: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: spacing.md},
+  stage: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: spacing.xs},
   text: {textAlign: 'center'},
   accuracy: {
+    marginTop: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs + 2,
     borderRadius: spacing.lg,

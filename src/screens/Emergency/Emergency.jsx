@@ -42,27 +42,32 @@ export function Emergency() {
     <>
       <InstrumentContent>
         {fix ? (
-          <>
-            <PositionDetails fix={fix} nearestRun={nearestRun} />
-            <Button
-              label={t('tools.emergency.share')}
-              icon={Share}
-              variant="secondary"
-              onPress={handleShare}
-            />
-          </>
+          <PositionDetails fix={fix} nearestRun={nearestRun} />
         ) : (
           <MissingFixState location={location} purpose={t('tools.emergency.locationPurpose')} />
         )}
       </InstrumentContent>
       <View style={styles.footer}>
-        <Button
-          label={t('tools.emergency.call')}
-          icon={Phone}
-          variant="danger"
-          size="glove"
-          onPress={handleCall}
-        />
+        <View style={styles.actions}>
+          {fix ? (
+            <Button
+              label={t('tools.emergency.shareShort')}
+              aria-label={t('tools.emergency.share')}
+              icon={Share}
+              variant="secondary"
+              size="glove"
+              onPress={handleShare}
+            />
+          ) : null}
+          <Button
+            label={t('tools.emergency.call')}
+            icon={Phone}
+            variant="danger"
+            size="glove"
+            style={styles.call}
+            onPress={handleCall}
+          />
+        </View>
         <AppText variant="caption" color="textSecondary" style={styles.note}>
           {t('tools.emergency.needsReception')}
         </AppText>
@@ -80,5 +85,7 @@ const useStyles = createStyleHook(({colors, spacing}) => ({
     borderTopWidth: 1,
     borderTopColor: colors.inset,
   },
+  actions: {flexDirection: 'row', gap: spacing.sm},
+  call: {flex: 1},
   note: {textAlign: 'center'},
 }));

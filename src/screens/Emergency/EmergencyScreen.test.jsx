@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createCatalog, createFix, createRun} from '../../../dev/testing/factories';
+import {renderApp} from '../../../dev/testing/renderApp';
 import {renderTool} from '../../../dev/testing/renderTool';
 
 // The top of Langbahn is 100 m south of the device, and the trailhead of Kurzbahn 1.2 km north.
@@ -62,4 +63,17 @@ it('shares the position as text', async () => {
     'Nearest run: Langbahn, Oberdorf (100 m away)',
     'geo:47.26920,11.40410',
   ]);
+});
+
+it('shares coordinates with a decimal point and E for east in German', async () => {
+  const {device, user} = await renderApp({
+    languageTags: ['de-AT'],
+    permissions: {location: 'granted'},
+  });
+  await user.press(screen.getByRole('tab', {name: 'Tools'}));
+  await user.press(await screen.findByRole('button', {name: /^Notfall/}));
+
+  await user.press(await screen.findByRole('button', {name: 'Standort teilen'}));
+
+  expect(device.getEffects().shares[0].text).toContain(': 47.26920° N, 11.40410° E');
 });

@@ -10,11 +10,11 @@ import {FactList} from '../../components/FactList';
 import {SledMark} from '../../components/SledMark';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useNow} from '../../hooks/useNow';
+import {MAX_RECENT_FIX_AGE_MS} from '../../hooks/useRecentFix';
 import {describePosition} from './describePosition';
 
 const AXES = ['latitude', 'longitude'];
 const MAX_LIVE_FIX_AGE_MS = 5000;
-const MAX_CURRENT_FIX_AGE_MS = 60_000;
 const COORDINATE_FONT_RATIO = 0.115;
 
 export function PositionDetails({fix, nearestRun}) {
@@ -44,7 +44,7 @@ export function PositionDetails({fix, nearestRun}) {
 
   return (
     <>
-      {ageMs > MAX_CURRENT_FIX_AGE_MS ? (
+      {ageMs > MAX_RECENT_FIX_AGE_MS ? (
         <Banner icon={Clock} tone="warning" message={t('tools.emergency.stale', {age})} />
       ) : null}
       <Card>

@@ -1,5 +1,5 @@
-// Five decimals are about one metre. Dispatch systems and map apps expect a decimal point, so
-// coordinates do not follow the language's number format.
+// Five decimals are about one metre. Dispatch systems and map apps expect a decimal point and the
+// letters N, S, E and W in every language. German "O" (east) means west in French and Italian.
 const COORDINATE_DIGIT_COUNT = 5;
 
 function formatCoordinate(valueDeg, hemisphere) {
@@ -9,8 +9,8 @@ function formatCoordinate(valueDeg, hemisphere) {
 /** Returns the texts that describe `fix` and the `nearestRun` (which may be null) to a rescuer. */
 export function describePosition(fix, nearestRun, t, {formatDistance, formatMeters}) {
   return {
-    latitude: formatCoordinate(fix.lat, t(fix.lat >= 0 ? 'tools.points.n' : 'tools.points.s')),
-    longitude: formatCoordinate(fix.lon, t(fix.lon >= 0 ? 'tools.points.e' : 'tools.points.w')),
+    latitude: formatCoordinate(fix.lat, fix.lat >= 0 ? 'N' : 'S'),
+    longitude: formatCoordinate(fix.lon, fix.lon >= 0 ? 'E' : 'W'),
     accuracy: `±${formatMeters(fix.accuracyM)}`,
     altitude: fix.altM === null ? t('common.unknown') : formatMeters(fix.altM),
     nearestRun:
