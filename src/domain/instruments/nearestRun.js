@@ -30,7 +30,7 @@ export async function findNearestRun(summaries, position, loadRun) {
     }
     const run = await loadRun(summary.id);
     const lineDistanceM = run
-      ? projectOntoRoute(createRunRoute(run.geometry), position, 0).offsetM
+      ? projectOntoRoute(createRunRoute(run), position, 0).offsetM
       : Infinity;
     const distanceM = Math.min(trailheadDistanceM, lineDistanceM);
     if (nearest === null || distanceM < nearest.distanceM) {

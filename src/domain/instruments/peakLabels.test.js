@@ -88,6 +88,16 @@ describe('projectPeakLabels', () => {
     expect(opacities).toEqual([1, expect.closeTo(0.5, 1), undefined]);
   });
 
+  it('fades a label out gradually at 30° on a phone held sideways', () => {
+    const labels = layOutPeaks([createPeak({name: 'North', bearingDeg: 0})]);
+    const pose = {headingDeg: 29.5, pitchDeg: 10, rollDeg: 90};
+
+    const [projection] = projectPeakLabels(labels, pose, VIEWPORT);
+
+    // 0.5° are 5.6 px of the fade's 12 px.
+    expect(projection.opacity).toBeCloseTo(0.46, 1);
+  });
+
   it('draws no label under the header', () => {
     const labels = layOutPeaks([createPeak({name: 'North', bearingDeg: 0})]);
 

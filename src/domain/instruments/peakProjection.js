@@ -81,12 +81,15 @@ function rollPoint(x, y, pose, viewport) {
   };
 }
 
-// A label fades as its summit or its center reaches a side of the view, and under the header. A
-// hard limit would make it blink with the tremor of a hand.
+// A label fades as its summit or its center reaches a side of the view, under the header, and
+// towards ±30°, which a phone held sideways shows. A hard limit would make it blink with the
+// tremor of a hand.
 function computeOpacity({label, left, top, summitX, summitY}, pose, viewport) {
   const summit = rollPoint(summitX, summitY, pose, viewport);
   const topCenter = rollPoint(left + label.widthPx / 2, top, pose, viewport);
+  const offsetDeg = Math.abs(computeTurnDeg(pose.headingDeg, label.sighting.bearingDeg));
   const clearancePx = Math.min(
+    toRadians(MAX_BEARING_OFFSET_DEG - offsetDeg) * viewport.focalLengthPx,
     Math.min(summit.x, topCenter.x),
     viewport.widthPx - Math.max(summit.x, topCenter.x),
     topCenter.y + FADE_DISTANCE_PX - viewport.headerHeightPx,
