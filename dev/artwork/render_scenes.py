@@ -29,6 +29,8 @@ RUN_ID = "firnauer-alm"
 WELCOME_LAYOUT = Layout(
     width=900, height=1200, max_line_width=0.42, line_top=0.23, line_bottom=0.5, skyline_top=0.13
 )
+# The camera's position, and a point in its view that extends the area drawn in detail.
+CAMERA_SIGHT_LINE = np.array([[2400.0, -1200.0], [1875.0, -2280.0]])
 
 
 def render_scenes() -> None:
@@ -39,9 +41,10 @@ def render_scenes() -> None:
         write_region(region, directory)
         loader = SceneLoader(directory / ELEVATION_FILE_NAME, directory / BASE_MAP_FILE_NAME)
         scene = loader.load_scene(unproject_from_metres(points, ORIGIN))
+        camera_scene = loader.load_scene(unproject_from_metres(CAMERA_SIGHT_LINE, ORIGIN))
     line = np.column_stack([points, scene.sample_altitudes(*points.T)])
     render_welcome_picture(scene, line).save(WELCOME_PATH, quality=74, optimize=True)
-    render_camera_scene(scene).save(CAMERA_SCENE_PATH, quality=80, optimize=True)
+    render_camera_scene(camera_scene).save(CAMERA_SCENE_PATH, quality=80, optimize=True)
 
 
 def render_welcome_picture(scene: Scene, line: FloatArray) -> Image.Image:
@@ -51,20 +54,23 @@ def render_welcome_picture(scene: Scene, line: FloatArray) -> Image.Image:
 
 
 def render_camera_scene(scene: Scene) -> Image.Image:
-    """Return the view across the main valley from the slope above Firnau."""
-    x, y = 300.0, -1100.0
+    """Return a view of several summits, with the field of view that the peak finder assumes.
+
+    The peak finder's screenshot uses the same position and pose, so its labels meet the summits.
+    """
+    x, y = CAMERA_SIGHT_LINE[0]
     camera = Camera(
         x=x,
         y=y,
         z=float(scene.sample_altitudes(np.array(x), np.array(y))) + 40,
-        azimuth_rad=float(np.radians(-17)),
+        azimuth_rad=float(np.radians(206)),
         subject_distance_m=1500,
         near_distance_m=200,
         width=900,
         height=1600,
-        focal_length_px=1300,
+        focal_length_px=1209,
         center_column=450,
-        horizon_row=1000,
+        horizon_row=900,
     )
     return render_landscape(scene, camera, np.empty((0, 3)))
 

@@ -3,7 +3,10 @@ import {openTool} from '../support/openTool';
 
 const POSITION = {lat: 47.158, lon: 11.38, altM: 934, accuracyM: 5, altAccuracyM: 8, speedMps: 0};
 const LOCATED = {position: POSITION, permissions: {location: 'granted'}};
-const UPRIGHT_POSE = {headingDeg: 190, pitchDeg: 104, rollDeg: 0};
+
+// The viewpoint from which dev/artwork/render_scenes.py renders the camera stand-in's picture.
+const VIEWPOINT = {...POSITION, lat: 47.14921, lon: 11.41174, altM: 1283};
+const UPRIGHT_POSE = {headingDeg: 206, pitchDeg: 94.7, rollDeg: 0};
 
 /** Returns a function that captures a state once the text of `messageKey` is visible. */
 function createStateCapture({app, page, capture}) {
@@ -68,11 +71,11 @@ test('compass', async ({app, page, device, capture}) => {
 
   await page.getByRole('button', {name: app.t('common.location.allow')}).click();
   await captureState('compass', 'tools.compass.trueNorth');
-  await page.getByText(app.t('tools.compass.trueNorth')).scrollIntoViewIfNeeded();
-  await capture('compass-figures');
 
   await device.setState({compass: {calibrationLevel: 'low', headingAccuracyDeg: 45}});
   await captureState('compass-calibration', 'tools.calibration.title');
+  await page.getByText(app.t('tools.compass.trueNorth')).scrollIntoViewIfNeeded();
+  await capture('compass-figures');
 
   await app.relaunch({compass: {fieldScale: 0}});
   await openTool({app, page}, 'compass');
@@ -97,6 +100,13 @@ test('slope meter', async ({app, page, device, capture}) => {
   await page.getByRole('button', {name: app.t('tools.slopeMeter.hold')}).click();
   await captureState('slope-meter-held', 'tools.slopeMeter.held');
 
+  await app.relaunch();
+  await page.evaluate(() => {
+    window.simulator.services.sensors.watchAccelerometer = () => () => {};
+  });
+  await openTool({app, page}, 'slopeMeter');
+  await captureState('slope-meter-waiting', 'tools.slopeMeter.waiting');
+
   await app.relaunch({missingSensors: ['accelerometer']});
   await openTool({app, page}, 'slopeMeter');
   await captureState('slope-meter-no-sensor', 'tools.slopeMeter.missing.title');
@@ -104,7 +114,7 @@ test('slope meter', async ({app, page, device, capture}) => {
 
 test('peak finder', async ({app, page, device, capture}) => {
   const captureState = createStateCapture({app, page, capture});
-  await app.open({position: POSITION, pose: UPRIGHT_POSE});
+  await app.open({position: VIEWPOINT, pose: UPRIGHT_POSE});
   await openTool({app, page}, 'peakFinder');
   await captureState('peak-finder-no-permission', 'common.location.title');
 
