@@ -7,12 +7,14 @@ import {
   listStagedPhotos,
   setPhotoStaged,
 } from './database/photoRepository';
+import {getExportDirectory} from './transfer/cacheDirectories';
 
 // A photo's row is staged for as long as its file may be missing or incomplete. An interrupted
 // operation therefore leaves neither a broken photo nor a file without a row.
 
 async function purgePhoto({database, files}, photo) {
   await files.remove(`${files.documentsDirectory}/${photo.fileUri}`);
+  await files.remove(getExportDirectory(files, photo.trackId));
   await deletePhotoRow(database, photo.id);
 }
 

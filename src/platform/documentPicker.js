@@ -36,8 +36,8 @@ async function pickFile() {
 
 async function resolveFile(url) {
   if (url.startsWith(FILE_URL_PREFIX)) {
-    const path = convertUrlToPath(url);
-    return createExternalFile(url, path.split('/').pop(), await files.getSize(path));
+    // With a size, a file that is too large would be refused unmoved, and stay in the inbox.
+    return createExternalFile(url, convertUrlToPath(url).split('/').pop(), null);
   }
   // A `content:` URL ends in the file's name for some providers, and in an id for others.
   const [urlWithoutQuery] = url.split('?');

@@ -1,6 +1,8 @@
 import {NOTHING_STORED, createTestPhone} from '../../../dev/testing/createTestPhone';
 import {storeFinishedTrack} from '../../../dev/testing/storeFinishedTrack';
 import {summarizeTrack} from '../../domain/tracks/summarizeTrack';
+import {listPhotos} from '../database/photoRepository';
+import {removePhoto} from '../photoStorage';
 import {deleteTrackData} from './trackDeletion';
 import {writeAttachments} from './trackExport';
 
@@ -79,6 +81,15 @@ describe('deletion', () => {
     await deleteTrackData(phone.services, track.id);
 
     expect(await phone.countStoredItems()).toEqual(NOTHING_STORED);
+  });
+
+  it('leaves no exported copy of a deleted photo', async () => {
+    const {phone, track} = await exportTrack({photoCount: 1});
+    const [photo] = await listPhotos(phone.services.database, track.id);
+
+    await removePhoto(phone.services, photo);
+
+    expect(phone.device.listFiles()).toEqual([]);
   });
 
   it('removes the photos after the documents directory has moved', async () => {
