@@ -61,7 +61,7 @@ async function openWithTracks(fixtures) {
         'ride',
       ]),
       photos: pictures.map((bytes, index) => ({
-        pointIndex: 150 + 200 * index,
+        pointIndex: 1100 * index,
         bytes: new Uint8Array(bytes),
       })),
     },

@@ -5,6 +5,7 @@ import {useMapCamera} from '../hooks/useMapCamera';
 import {useMapColors} from '../hooks/useMapOverlays';
 import {useMeasuredHeight} from '../hooks/useMeasuredHeight';
 import {MAP_ICONS} from '../map/mapIcons';
+import {createRegionEdgeOverlay} from '../map/overlays/regionEdgeOverlay';
 import {createMapStyle} from '../map/style/createMapStyle';
 import {useServices} from '../services/ServicesContext';
 import {selectRegion} from '../store/catalogSlice';
@@ -64,6 +65,10 @@ export function TopoMap({
     () => createMapStyle({serverUrl: config.serverUrl, tilesetVersion, colors}),
     [config.serverUrl, tilesetVersion, colors],
   );
+  const edgeOverlays = useMemo(
+    () => (region ? [createRegionEdgeOverlay(region.bounds, colors)] : []),
+    [region, colors],
+  );
 
   function handlePan() {
     holdCamera();
@@ -82,13 +87,13 @@ export function TopoMap({
         icons={MAP_ICONS}
         camera={camera}
         zoomRange={ZOOM_RANGE}
-        overlays={overlays}
+        overlays={[...edgeOverlays, ...overlays]}
         markers={markers}
         isInteractive={isInteractive}
         onPan={handlePan}
         onPress={onPress}
       />
-      {insets.top ? <StatusBarFade color={colors.snow} /> : null}
+      {isInteractive && insets.top ? <StatusBarFade color={colors.snow} /> : null}
       <View style={[styles.footer, {bottom: insets.bottom ?? 0}]}>
         <MapAttribution credits={region?.attribution ?? []} />
         <View style={styles.controls}>{controls}</View>
@@ -101,16 +106,18 @@ const useStyles = createStyleHook(({spacing}) => ({
   map: {...StyleSheet.absoluteFill, overflow: 'hidden'},
   footer: {
     position: 'absolute',
+    top: 0,
     left: spacing.page,
     right: spacing.page,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.sm,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
   controls: {
-    marginLeft: 'auto',
-    marginBottom: spacing.md,
+    // Above the attribution, which needs the full width of a small phone.
+    position: 'absolute',
+    right: 0,
+    bottom: spacing.xl + spacing.xs,
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },

@@ -15,6 +15,9 @@ import {createStyleHook} from '../../theme';
 const MAP_HEIGHT = 320;
 const NARROW_MAP_HEIGHT = 240;
 
+// A photo pin stands above its position, which may be the top of the line.
+const PIN_INSETS = {top: 32};
+
 export function TrackHero({track, analysis, hasFailed, photos, onOpenMap}) {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -49,6 +52,7 @@ export function TrackHero({track, analysis, hasFailed, photos, onOpenMap}) {
         track={track}
         analysis={analysis}
         photos={photos}
+        insets={track.photoCount > 0 ? PIN_INSETS : undefined}
         isInteractive={false}
         onPress={onOpenMap}
       />

@@ -1,6 +1,7 @@
 import {useBottomTabBarHeight} from '@react-navigation/bottom-tabs';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
@@ -8,7 +9,6 @@ import {useDispatch, useSelector} from 'react-redux';
 import {AppText} from '../../components/AppText';
 import {DeleteTrackSheet} from '../../components/DeleteTrackSheet';
 import {EmptyState} from '../../components/EmptyState';
-import {FailurePage} from '../../components/FailurePage';
 import {GpxImportSheet} from '../../components/GpxImportSheet';
 import {IconButton} from '../../components/IconButton';
 import {ScreenTitle} from '../../components/ScreenTitle';
@@ -39,6 +39,8 @@ export function TracksScreen({navigation}) {
   const [trackToDelete, setTrackToDelete] = useState(null);
 
   const buttonBottom = tabBarHeight + spacing.lg;
+  const bottomInset = buttonBottom + touchTargets.glove;
+  const messageStyle = [styles.message, {paddingBottom: bottomInset}];
 
   const openTrack = useCallback(
     track => navigation.navigate(ROUTES.trackDetail, {trackId: track.id}),
@@ -60,19 +62,20 @@ export function TracksScreen({navigation}) {
   function renderContent() {
     if (hasLoadFailed) {
       return (
-        <FailurePage
-          title={t('tracks.loadFailed')}
-          message={t('common.failure.message')}
-          actionLabel={t('common.retry')}
-          onAction={() => dispatch(loadTracks())}
-        />
+        <ScrollView contentContainerStyle={messageStyle}>
+          <EmptyState
+            icon={TriangleAlert}
+            title={t('tracks.loadFailed')}
+            message={t('common.failure.message')}
+            actionLabel={t('common.retry')}
+            onAction={() => dispatch(loadTracks())}
+          />
+        </ScrollView>
       );
     }
     if (tracks.length === 0) {
       return (
-        <ScrollView
-          contentContainerStyle={[styles.empty, {paddingBottom: buttonBottom + touchTargets.glove}]}
-        >
+        <ScrollView contentContainerStyle={messageStyle}>
           <EmptyState
             icon={Route}
             title={t('tracks.empty')}
@@ -85,7 +88,7 @@ export function TracksScreen({navigation}) {
     return (
       <TrackList
         tracks={tracks}
-        bottomInset={buttonBottom + touchTargets.glove}
+        bottomInset={bottomInset}
         onOpen={openTrack}
         onDelete={setTrackToDelete}
       />
@@ -133,6 +136,6 @@ export function TracksScreen({navigation}) {
 
 const useStyles = createStyleHook(({colors, spacing}) => ({
   page: {flex: 1, backgroundColor: colors.page},
-  empty: {flexGrow: 1},
+  message: {flexGrow: 1},
   addButton: {position: 'absolute', right: spacing.page},
 }));
