@@ -7,9 +7,10 @@ import {AppText} from './AppText';
  * Large numerals under "Label, unit" captions. Each figure's accessible name is
  * "Label, unit: value".
  *
- * @param {{figures: {label: string, unit?: string, value: string}[], isSmall?: boolean}} props
+ * @param {{figures: {label: string, unit?: string, value: string}[], isSmall?: boolean,
+ *   hasShrinkingCaptions?: boolean}} props A caption that is too long wraps unless it may shrink.
  */
-export function FigureRow({figures, isSmall = false}) {
+export function FigureRow({figures, isSmall = false, hasShrinkingCaptions = false}) {
   const styles = useStyles();
   const isNarrow = useIsNarrowWindow();
 
@@ -25,7 +26,12 @@ export function FigureRow({figures, isSmall = false}) {
             aria-label={`${caption}: ${value}`}
             style={styles.figure}
           >
-            <AppText variant={isNarrow ? 'tiny' : 'caption'} color="textSecondary">
+            <AppText
+              variant={isNarrow ? 'tiny' : 'caption'}
+              color="textSecondary"
+              numberOfLines={hasShrinkingCaptions ? 1 : undefined}
+              adjustsFontSizeToFit={hasShrinkingCaptions}
+            >
               {caption}
             </AppText>
             <AppText

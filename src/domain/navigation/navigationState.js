@@ -1,5 +1,7 @@
 import {computeDistanceM} from '../geo/distance';
-import {BACKWARD, FORWARD, updateHypotheses} from './routeMatching';
+import {isBypassing, NEW_BYPASS, updateBypassOffRoute, updateBypassOnRoute} from './bypass';
+import {updateHypotheses} from './routeMatching';
+import {hasFinished, updateProgress} from './routeProgress';
 import {projectOntoRoute} from './routeProjection';
 
 const OFF_ROUTE_DISTANCE_M = 50;
@@ -10,78 +12,76 @@ const FAR_DISTANCE_M = 500;
 // A fix that may be further off than the off-route limit cannot tell which side of it the user is on.
 export const MAX_FIX_ACCURACY_M = OFF_ROUTE_DISTANCE_M;
 const MIN_STEP_M = 5;
-const TURNAROUND_DISTANCE_M = 30;
-const MAX_SLIP_DISTANCE_M = 100;
-const END_DISTANCE_M = 20;
+// A step in this range is too long for a sled in one second and too short for a gap in the fixes.
+const OUTLIER_STEP_RANGE_M = {min: 25, max: 200};
 
 /**
- * @typedef {object} RouteProgress
- * @property {import('./routeProjection').RouteProjection} projection
- * @property {1|-1} direction On a run, `FORWARD` is riding and `BACKWARD` is climbing.
- * @property {number} furthestAlongM The furthest point reached in `direction`.
- *
  * @typedef {object} NavigationState
- * @property {'unknown'|'far'|'approaching'|'onRoute'|'offRoute'|'finished'} status
+ * @property {'unknown'|'far'|'approaching'|'ascending'|'onRoute'|'offRoute'|'finished'} status
  * @property {number|null} offsetM The distance to the route.
- * @property {RouteProgress|null} progress The last match. Null until the user reaches the route.
+ * @property {import('./routeProgress').RouteProgress|null} progress The last match. Null until the
+ *   user reaches the route, and while they are `ascending` beside it.
+ * @property {import('./bypass').Bypass|null} bypass
  */
 
 export const INITIAL_NAVIGATION_STATE = {
   status: 'unknown',
   offsetM: null,
   progress: null,
+  bypass: null,
   hypotheses: [],
   matchedFix: null,
+  hasSkippedFix: false,
   leftAtMs: null,
 };
 
-function chooseDirection(route, previous, hypothesis) {
-  const {alongM} = hypothesis.projection;
-  if (alongM <= END_DISTANCE_M) {
-    return FORWARD;
-  }
-  if (previous === null) {
-    return route.kind === 'run' && alongM > route.lengthM / 2 ? BACKWARD : FORWARD;
-  }
-  const retreatM = (previous.furthestAlongM - alongM) * previous.direction;
-  // At a hairpin the match can slip back along the line while the user keeps going.
-  const limitM =
-    hypothesis.direction === previous.direction ? MAX_SLIP_DISTANCE_M : TURNAROUND_DISTANCE_M;
-  return retreatM > limitM ? -previous.direction : previous.direction;
-}
-
-function updateProgress(route, previous, hypothesis) {
-  const {projection} = hypothesis;
-  const {alongM} = projection;
-  const direction = chooseDirection(route, previous, hypothesis);
-  const isBehind =
-    direction === previous?.direction && (alongM - previous.furthestAlongM) * direction < 0;
-  return {projection, direction, furthestAlongM: isBehind ? previous.furthestAlongM : alongM};
-}
-
 function updateOnRoute(route, state, fix, {offsetM, candidates}) {
   const movedM = state.matchedFix ? computeDistanceM(state.matchedFix, fix) : Infinity;
+  // A single outlier would look like a turnaround, so a long step waits for the next fix.
+  const hasSkippedFix =
+    !state.hasSkippedFix && movedM > OUTLIER_STEP_RANGE_M.min && movedM < OUTLIER_STEP_RANGE_M.max;
   // Standing still must not pile up evidence for a neighboring leg.
-  if (movedM < MIN_STEP_M && state.status !== 'offRoute') {
-    return {...state, offsetM, leftAtMs: null};
+  const isStanding = movedM < MIN_STEP_M;
+  if ((isStanding || hasSkippedFix) && state.progress !== null && state.status !== 'offRoute') {
+    return {...state, offsetM, hasSkippedFix, leftAtMs: null};
   }
   const {accuracyM} = fix;
   const hypotheses = updateHypotheses(route, state.hypotheses, {candidates, movedM, accuracyM});
-  const progress = updateProgress(route, state.progress, hypotheses[0]);
-  const isFinished =
-    progress.direction === FORWARD && route.lengthM - progress.furthestAlongM <= END_DISTANCE_M;
-  const status = isFinished ? 'finished' : 'onRoute';
-  return {status, offsetM, progress, hypotheses, matchedFix: fix, leftAtMs: null};
+  const progress = updateProgress(route, state.progress, hypotheses[0], movedM);
+  const status = hasFinished(route, progress) ? 'finished' : 'onRoute';
+  return {
+    ...state,
+    status,
+    offsetM,
+    progress,
+    hypotheses,
+    matchedFix: fix,
+    hasSkippedFix: false,
+    leftAtMs: null,
+  };
 }
 
-function updateOffRoute(state, fix, offsetM) {
-  // Walking from the finish to the car is no mistake.
-  if (state.status === 'finished') {
-    return {...state, offsetM};
+function updateBeforeRoute(route, state, offsetM, isAccurate) {
+  if (offsetM > FAR_DISTANCE_M) {
+    return {...state, offsetM, status: 'far', bypass: null};
   }
+  // A lift may start away from the line, so the first match may be only a crossing.
+  const bypass = route.hasOtherWayUp && isAccurate ? NEW_BYPASS : state.bypass;
+  return {...state, offsetM, status: 'approaching', bypass};
+}
+
+function updateOffRoute(route, state, fix, offsetM) {
   const leftAtMs = Math.min(state.leftAtMs ?? Infinity, fix.timestampMs);
-  const hasWaited = fix.timestampMs - leftAtMs >= OFF_ROUTE_DELAY_MS;
-  return {...state, offsetM, leftAtMs, status: hasWaited ? 'offRoute' : state.status};
+  const leftState = {...state, offsetM, leftAtMs};
+  const isWaiting = state.progress !== null && fix.timestampMs - leftAtMs < OFF_ROUTE_DELAY_MS;
+  if (isWaiting) {
+    return leftState;
+  }
+  if (isBypassing(route, state)) {
+    return updateBypassOffRoute(route, leftState, fix);
+  }
+  // Walking from the end of a track to the car is no mistake.
+  return state.status === 'finished' ? leftState : {...leftState, status: 'offRoute'};
 }
 
 /**
@@ -95,10 +95,15 @@ export function updateNavigationState(route, state, fix) {
   const isAccurate = fix.accuracyM <= MAX_FIX_ACCURACY_M;
 
   if (isAccurate && candidates.length > 0) {
-    return updateOnRoute(route, state, fix, {offsetM, candidates});
+    const matchedState = updateOnRoute(route, state, fix, {offsetM, candidates});
+    if (matchedState.status === 'finished' && route.kind === 'run') {
+      // A second lap may begin with any way up.
+      return {...matchedState, bypass: NEW_BYPASS};
+    }
+    return state.bypass ? updateBypassOnRoute(route, state, matchedState, fix) : matchedState;
   }
-  if (state.progress === null) {
-    return {...state, offsetM, status: offsetM > FAR_DISTANCE_M ? 'far' : 'approaching'};
+  if (state.progress === null && state.status !== 'ascending') {
+    return updateBeforeRoute(route, state, offsetM, isAccurate);
   }
-  return isAccurate ? updateOffRoute(state, fix, offsetM) : state;
+  return isAccurate ? updateOffRoute(route, state, fix, offsetM) : state;
 }

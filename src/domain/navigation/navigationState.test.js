@@ -1,61 +1,14 @@
-import {INITIAL_NAVIGATION_STATE, updateNavigationState} from './navigationState';
-import {computeRemainingWay} from './remainingWay';
-import {createRunRoute, createTrackRoute} from './route';
+import {
+  createRunFromCorners,
+  createTrackFromCorners,
+  getFinalStatus,
+  getFinalWay,
+  navigate,
+  repeatPosition,
+  sampleLine,
+} from '../../../dev/testing/navigationScenarios';
 
-const METRES_PER_DEGREE = 111195;
-
-// On the equator, metres east and north convert to degrees by one factor.
-function toPosition([eastM, northM]) {
-  return {lat: northM / METRES_PER_DEGREE, lon: eastM / METRES_PER_DEGREE};
-}
-
-function createRun(corners) {
-  return createRunRoute(corners.map(corner => ({...toPosition(corner), alt: corner[2]})));
-}
-
-function createTrack(corners) {
-  return createTrackRoute(
-    corners.map(corner => ({
-      ...toPosition(corner),
-      altM: corner[2] ?? null,
-      segmentIndex: corner[3] ?? 0,
-    })),
-  );
-}
-
-function sampleLine([fromEast, fromNorth], [toEast, toNorth], stepM = 5) {
-  const stepCount = Math.round(Math.hypot(toEast - fromEast, toNorth - fromNorth) / stepM);
-  return Array.from({length: stepCount + 1}, (_, step) => [
-    fromEast + ((toEast - fromEast) * step) / stepCount,
-    fromNorth + ((toNorth - fromNorth) * step) / stepCount,
-  ]);
-}
-
-function repeatPosition(position, count) {
-  return Array.from({length: count}, () => position);
-}
-
-/** Returns the state after each position, at one fix a second. A third value is the accuracy. */
-function navigate(route, positions) {
-  let state = INITIAL_NAVIGATION_STATE;
-  return positions.map((position, index) => {
-    const fix = {...toPosition(position), accuracyM: position[2] ?? 5, timestampMs: index * 1000};
-    state = updateNavigationState(route, state, fix);
-    return state;
-  });
-}
-
-function getFinalStatus(route, positions) {
-  return navigate(route, positions).at(-1).status;
-}
-
-function getFinalWay(route, positions) {
-  const way = computeRemainingWay(route, navigate(route, positions).at(-1).progress);
-  const heightM = way.heightM === null ? null : Math.round(way.heightM);
-  return {...way, distanceM: Math.round(way.distanceM), heightM};
-}
-
-const STRAIGHT_RUN = createRun([
+const STRAIGHT_RUN = createRunFromCorners([
   [0, 0, 1200],
   [1000, 0, 1100],
 ]);
@@ -69,7 +22,7 @@ const SWITCHBACK_CORNERS = [
   [0, 0, 1030],
   [300, 0, 1000],
 ];
-const SWITCHBACK_RUN = createRun(SWITCHBACK_CORNERS);
+const SWITCHBACK_RUN = createRunFromCorners(SWITCHBACK_CORNERS);
 
 describe('progress on a run', () => {
   it('counts down to the finish while riding', () => {
@@ -102,6 +55,16 @@ describe('progress on a run', () => {
   it('keeps the goal when the user walks back 20 m', () => {
     const positions = [...sampleLine([900, 0], [600, 0]), ...sampleLine([600, 0], [620, 0])];
     expect(getFinalWay(STRAIGHT_RUN, positions).goal).toBe('top');
+  });
+
+  it('keeps the goal after one fix that is 80 m behind', () => {
+    const positions = [...sampleLine([0, 0], [300, 0]), [220, 0], [305, 0], [310, 0]];
+    const directions = navigate(STRAIGHT_RUN, positions).map(({progress}) => progress.direction);
+    expect(new Set(directions)).toEqual(new Set([1]));
+  });
+
+  it('is not finished by a walk to the bottom before the climb', () => {
+    expect(getFinalWay(STRAIGHT_RUN, sampleLine([920, 0], [1000, 0])).goal).toBe('top');
   });
 
   it('is finished at the bottom of a ride', () => {
@@ -137,7 +100,7 @@ describe('switchbacks', () => {
   });
 
   it('moves to the next leg after a real shortcut of 40 m', () => {
-    const wideRun = createRun(
+    const wideRun = createRunFromCorners(
       SWITCHBACK_CORNERS.map(([east, north, alt]) => [east, north * 2, alt]),
     );
     const positions = [...sampleLine([0, 80], [150, 80]), ...sampleLine([150, 40], [50, 40], 10)];
@@ -198,7 +161,7 @@ describe('leaving the route', () => {
 });
 
 describe('progress on a track', () => {
-  const roundTrip = createTrack([
+  const roundTrip = createTrackFromCorners([
     ...sampleLine([0, 0], [1000, 0], 20).map(([east]) => [east, 0, 1000 + east / 10]),
     ...sampleLine([980, 0], [0, 0], 20).map(([east]) => [east, 0, 1000 + east / 10]),
   ]);
@@ -223,12 +186,12 @@ describe('progress on a track', () => {
   });
 
   it('has no height without altitudes', () => {
-    const track = createTrack(sampleLine([0, 0], [500, 0], 100));
+    const track = createTrackFromCorners(sampleLine([0, 0], [500, 0], 100));
     expect(getFinalWay(track, [[100, 0]])).toMatchObject({distanceM: 400, heightM: null});
   });
 
   describe('with two segments', () => {
-    const track = createTrack([
+    const track = createTrackFromCorners([
       [0, 0, null, 0],
       [100, 0, null, 0],
       [2100, 0, null, 1],
@@ -245,7 +208,7 @@ describe('progress on a track', () => {
   });
 
   it('is finished on reaching a track of one point', () => {
-    const statuses = navigate(createTrack([[0, 0]]), [
+    const statuses = navigate(createTrackFromCorners([[0, 0]]), [
       [200, 0],
       [10, 0],
     ]).map(state => state.status);
@@ -253,7 +216,7 @@ describe('progress on a track', () => {
   });
 
   it('follows a track of 100,000 points', () => {
-    const track = createTrack(sampleLine([0, 0], [299_997, 0], 3));
+    const track = createTrackFromCorners(sampleLine([0, 0], [299_997, 0], 3));
     expect(getFinalWay(track, [[150_000, 10]]).distanceM).toBe(149_997);
   });
 });

@@ -24,14 +24,17 @@ function computeRemainingHeight({kind, vertices}, {index, altM}, isForward) {
 }
 
 /**
- * Returns what is left of a route from `progress`, or all of it if `progress` is null. `heightM`
- * is the height to the highest point ahead while climbing, else to the lowest, and null on a route
- * without altitudes.
+ * Returns what is left of a route in a navigation state, or all of it before the user has reached
+ * it. `heightM` is the height to the highest point ahead while climbing, else to the lowest, and
+ * null without altitudes.
  *
  * @returns {{goal: 'finish'|'top'|'start', distanceM: number, isClimbing: boolean,
  *   heightM: number|null}}
  */
-export function computeRemainingWay(route, progress) {
+export function computeRemainingWay(route, {status, progress, bypass}) {
+  if (status === 'ascending') {
+    return {goal: 'top', isClimbing: true, ...bypass.toTop};
+  }
   const projection = progress?.projection ?? {...route.vertices[0], index: 0};
   const isForward = progress === null || progress.direction === FORWARD;
   const backwardGoal = route.kind === 'run' ? 'top' : 'start';

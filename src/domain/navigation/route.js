@@ -18,6 +18,7 @@ const VERTICES_PER_BLOCK = 32;
  * @property {{startIndex: number, endIndex: number, radiusM: number}[]} blocks Ranges of vertices,
  *   each with the radius around its first vertex that contains its edges.
  * @property {number} lengthM
+ * @property {boolean} hasOtherWayUp Whether a lift or a separate path leads to a run's top.
  */
 
 function selectVertices(points) {
@@ -54,17 +55,18 @@ function createBlocks(vertices) {
   return blocks;
 }
 
-function createRoute(kind, points) {
+function createRoute(kind, points, hasOtherWayUp = false) {
   const vertices = selectVertices(points);
   const lengthM = vertices[vertices.length - 1].alongM;
-  return {kind, vertices, blocks: createBlocks(vertices), lengthM};
+  return {kind, vertices, blocks: createBlocks(vertices), lengthM, hasOtherWayUp};
 }
 
-/** Prepares a run's `{lat, lon, alt}` geometry, which leads from top to bottom. */
-export function createRunRoute(geometry) {
+/** Prepares a run, whose `{lat, lon, alt}` geometry leads from top to bottom. */
+export function createRunRoute({geometry, ascentType, hasSeparateAscentPath}) {
   return createRoute(
     'run',
     geometry.map(({lat, lon, alt}) => ({lat, lon, altM: alt})),
+    ascentType !== 'foot' || hasSeparateAscentPath === true,
   );
 }
 

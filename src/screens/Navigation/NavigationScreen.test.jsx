@@ -41,6 +41,18 @@ describe('progress', () => {
     expect(getFigure('To descend, m: 120')).toBeOnTheScreen();
   });
 
+  it('gives the way to the top on a second lap beside the run', async () => {
+    const {device} = await startRun({position: getRunPosition(2000)});
+    await device.setPosition(getRunPosition(0));
+    await device.emitFixes(
+      createRouteFixes([getRunPosition(0, 100), getRunPosition(1200, 100)], {
+        startMs: Date.now() + 1000,
+      }),
+    );
+    expect(screen.getByText('Going up')).toBeOnTheScreen();
+    expect(getFigure('To top, km: 0.8')).toBeOnTheScreen();
+  });
+
   it('shows the altitude', async () => {
     await startRun();
     expect(screen.getByText('1,050 m')).toBeOnTheScreen();

@@ -22,16 +22,16 @@ function useDaylightFigure(position) {
   return {label: t('map.navigation.daylight'), unit: 'h', value: formatHours(daylightMin)};
 }
 
-function getFigureKeys({goal, isClimbing}, hasProgress) {
-  if (hasProgress) {
+function getFigureKeys({goal, isClimbing}, isUnderWay) {
+  if (isUnderWay) {
     return {distanceKey: `distanceTo.${goal}`, heightKey: isClimbing ? 'toClimb' : 'toDescend'};
   }
   return {distanceKey: 'length', heightKey: isClimbing ? 'climb' : 'descent'};
 }
 
 function getPhase(route, {status, progress}, {isClimbing}) {
-  if (status === 'finished') {
-    return 'finished';
+  if (status === 'finished' || status === 'ascending') {
+    return status;
   }
   if (route.kind !== 'run' || progress === null) {
     return null;
@@ -46,16 +46,19 @@ export function ProgressCard({name, route, runId, navigationState, isCompact}) {
   const styles = useStyles();
   const {formatKilometers, formatNumber} = useFormatters();
   const daylightFigure = useDaylightFigure(route.vertices[0]);
-  const {progress} = navigationState;
-  const way = useMemo(() => computeRemainingWay(route, progress), [route, progress]);
+  const {status, progress, bypass} = navigationState;
+  const way = useMemo(
+    () => computeRemainingWay(route, {status, progress, bypass}),
+    [route, status, progress, bypass],
+  );
   const profile = useMemo(
     () => route.vertices.map(({alongM, altM}) => ({distanceM: alongM, altM})),
     [route],
   );
 
-  const {distanceKey, heightKey} = getFigureKeys(way, progress !== null);
+  const {distanceKey, heightKey} = getFigureKeys(way, progress !== null || status === 'ascending');
   const phase = getPhase(route, navigationState, way);
-  const hasProfile = way.heightM !== null && route.lengthM > 0;
+  const hasProfile = route.vertices[0].altM !== null && route.lengthM > 0;
   const figures = [
     {label: t(`map.navigation.${distanceKey}`), unit: 'km', value: formatKilometers(way.distanceM)},
     {label: t(`map.navigation.${heightKey}`), unit: 'm', value: formatNumber(way.heightM)},
@@ -76,7 +79,7 @@ export function ProgressCard({name, route, runId, navigationState, isCompact}) {
           ) : null}
         </View>
       )}
-      <FigureRow figures={figures} />
+      <FigureRow figures={figures} hasShrinkingCaptions={isCompact} />
       {hasProfile ? (
         <View style={styles.profile}>
           <ElevationProfile

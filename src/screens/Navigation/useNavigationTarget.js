@@ -9,7 +9,7 @@ import {loadTrackPoints, selectTrack} from '../../store/tracksSlice';
 function useRunTarget(runId) {
   const {run, isLoading} = useRun(runId);
   const overlays = useRunOverlays(run);
-  const route = useMemo(() => run && createRunRoute(run.geometry), [run]);
+  const route = useMemo(() => run && createRunRoute(run), [run]);
   return {target: run && {name: run.name, route, overlays, runId}, isLoading};
 }
 
