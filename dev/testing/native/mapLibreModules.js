@@ -20,6 +20,10 @@ export const offlineModule = {
   onError: createEventEmitter(),
 };
 export const cameraModule = {setStop: jest.fn(async () => {})};
+export const urlTransforms = [];
+const transformRequestModule = {
+  addUrlTransform: (id, match, find, replace) => urlTransforms.push({find, replace}),
+};
 export const sourceModule = {getClusterExpansionZoom: jest.fn()};
 
 // MapLibre reads its native modules when it loads, so import this file first.
@@ -33,6 +37,6 @@ Object.assign(NativeModules, {
   MLRNNetworkModule: {},
   MLRNOfflineModule: offlineModule,
   MLRNStaticMapModule: {},
-  MLRNTransformRequestModule: {},
+  MLRNTransformRequestModule: transformRequestModule,
   MLRNVectorSourceModule: {},
 });

@@ -1,4 +1,10 @@
-import {Camera, Images, Map as MapLibreMap, Marker, TransformRequestManager} from '@maplibre/maplibre-react-native';
+import {
+  Camera,
+  Images,
+  Map as MapLibreMap,
+  Marker,
+  TransformRequestManager,
+} from '@maplibre/maplibre-react-native';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 
@@ -67,7 +73,7 @@ function StyledMap({
 
   return (
     <MapLibreMap
-      style={Platform, StyleSheet.absoluteFill}
+      style={StyleSheet.absoluteFill}
       mapStyle={styleJson}
       // A surface view ignores rounded corners and screen transitions.
       androidView="texture"

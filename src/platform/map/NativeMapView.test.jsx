@@ -1,7 +1,11 @@
-import {cameraModule, sourceModule} from '../../../dev/testing/native/mapLibreModules';
+import {
+  cameraModule,
+  sourceModule,
+  urlTransforms,
+} from '../../../dev/testing/native/mapLibreModules';
 
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import ReactNative, {View} from 'react-native';
+import ReactNative, {Platform, View} from 'react-native';
 import {createAllOverlays} from '../../../dev/map/createAllOverlays';
 import {createMapStyle} from '../../map/style/createMapStyle';
 import {LIGHT_MAP_COLORS} from '../../theme/mapColors';
@@ -66,6 +70,23 @@ it('hands the style over as JSON, so that it needs no request', () => {
   expect(JSON.parse(findNativeViews('mapStyle')[0].props.mapStyle)).toEqual(DEFAULT_PROPS.mapStyle);
 });
 
+it("keeps iOS from requesting MapLibre's hosted demo style", () => {
+  const demoUrl = 'https://demotiles.maplibre.org/style.json';
+  const urls = urlTransforms.map(({find, replace}) => demoUrl.replace(new RegExp(find), replace));
+  expect(urls).toEqual(Platform.select({ios: ['about:blank'], android: []}));
+});
+
+it('replaces the native map when the style changes', () => {
+  const update = renderMap();
+  const camera = {center: POSITION, padding: PADDING, durationMs: 700};
+
+  update({mapStyle: {...DEFAULT_PROPS.mapStyle, name: 'Night'}, camera});
+  fireEvent(screen.root, 'layout');
+
+  const [{props}] = findNativeViews('initialViewState');
+  expect(props.initialViewState.center).toEqual([11.15, 47.15]);
+});
+
 describe('camera', () => {
   const nextCamera = {center: POSITION, padding: PADDING, durationMs: 700};
 
@@ -96,7 +117,7 @@ describe('camera', () => {
 
   it.each([
     [{userInteraction: true, animated: false}, 1],
-    [{userInteraction: true, animated: true}, 0],
+    [{userInteraction: true, animated: true}, Platform.select({ios: 1, android: 0})],
     [{userInteraction: false, animated: false}, 0],
   ])('reports the move %j as a pan %i times', async (viewState, panCount) => {
     const onPan = jest.fn();
