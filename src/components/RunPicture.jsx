@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useServices} from '../services/ServicesContext';
-import {selectSavedImagePaths} from '../store/offlineSlice';
+import {selectOutdatedImagePath, selectSavedImagePaths} from '../store/offlineSlice';
 import {createStyleHook, useTheme} from '../theme';
 
 /** A catalog picture, from a saved run's file if there is one. A placeholder lies beneath it. */
@@ -11,8 +11,12 @@ export function RunPicture({imageUrl, iconSize = 28, style}) {
   const {colors} = useTheme();
   const styles = useStyles();
   const {config, files, network, views} = useServices();
-  const savedPath = useSelector(state => selectSavedImagePaths(state)[imageUrl]);
   const [failedUri, setFailedUri] = useState(null);
+  const savedPath = useSelector(
+    state =>
+      selectSavedImagePaths(state)[imageUrl] ??
+      (failedUri && selectOutdatedImagePath(state, imageUrl)),
+  );
 
   useEffect(() => {
     if (failedUri === null) {

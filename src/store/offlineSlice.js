@@ -6,7 +6,7 @@ import {
   listSavedRuns,
   markDownloadPending,
 } from '../data/database/savedRunRepository';
-import {downloadRun} from '../data/offline/runDownload';
+import {downloadRun, listPictureUrls} from '../data/offline/runDownload';
 import {deleteStoredData, reconcileSavedRuns} from '../data/offline/savedRunCleanup';
 import {isInsideBounds} from '../domain/geo/bounds';
 import {loadRun, selectRegion, selectRunSummaries} from './catalogSlice';
@@ -66,6 +66,19 @@ export const selectSavedRunIds = createSelector([selectSavedRuns], savedRuns =>
 export const selectSavedImagePaths = createSelector([selectSavedRuns], savedRuns =>
   Object.assign({}, ...savedRuns.map(savedRun => savedRun.imagePaths)),
 );
+
+/** Returns the path of the saved picture that a newer catalog has replaced with `imageUrl`. */
+export function selectOutdatedImagePath(state, imageUrl) {
+  const run = selectRunSummaries(state).find(summary =>
+    listPictureUrls(summary).includes(imageUrl),
+  );
+  const savedRun = run && selectSavedRun(state, run.id);
+  if (!savedRun) {
+    return undefined;
+  }
+  const paths = Object.values(savedRun.imagePaths);
+  return paths[Math.min(listPictureUrls(run).indexOf(imageUrl), paths.length - 1)];
+}
 
 /** Returns whether the catalog has a newer map or other pictures than the saved run. */
 export function selectIsUpdateAvailable(state, runId) {

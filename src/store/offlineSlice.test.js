@@ -1,5 +1,5 @@
 import {createTestServices} from '../../dev/testing/createTestServices';
-import {createCatalog} from '../../dev/testing/factories';
+import {createCatalog, createRun} from '../../dev/testing/factories';
 import {replaceCatalog} from '../data/database/catalogRepository';
 import {migrateDatabase} from '../data/database/migrations';
 import {loadCachedCatalog} from './catalogSlice';
@@ -11,6 +11,7 @@ import {
   saveRun,
   selectDownload,
   selectIsUpdateAvailable,
+  selectOutdatedImagePath,
   selectSavedImagePaths,
   selectSavedRunIds,
   selectTilesetVersion,
@@ -41,8 +42,8 @@ async function launch(device) {
   };
 }
 
-async function storeCatalog({services, dispatch}, tilesetVersion) {
-  const {version, region, runs} = createCatalog({region: {tilesetVersion}});
+async function storeCatalog({services, dispatch}, tilesetVersion, runs = createCatalog().runs) {
+  const {version, region} = createCatalog({region: {tilesetVersion}});
   const meta = {version, region, etag: null, fetchedAt: new Date().toISOString()};
   await replaceCatalog(services.database, meta, runs);
   await dispatch(loadCachedCatalog());
@@ -194,6 +195,27 @@ describe('a newer tileset', () => {
     await dispatch(saveRun(RUN_ID));
     expect(select(selectTilesetVersion, {runId: RUN_ID})).toBe('tileset-2');
     expect(await countStoredItems()).toEqual(ONE_RUN_STORED);
+  });
+});
+
+describe('a newer catalog', () => {
+  async function installAppWithRuns(runs) {
+    const app = await installApp();
+    await app.dispatch(saveRun(RUN_ID));
+    await storeCatalog(app, 'tileset-1', runs);
+    return app;
+  }
+
+  it('leaves the saved picture as the fallback for its replacement', async () => {
+    const run = createRun({id: RUN_ID, imageUrls: ['/images/new-1', '/images/new-2']});
+    const {select} = await installAppWithRuns([run]);
+    expect(select(selectOutdatedImagePath, '/images/new-2')).toMatch(/^saved-runs\/.+\/2\.jpg$/);
+  });
+
+  it('lets the user remove a saved run that it no longer lists', async () => {
+    const {dispatch, countStoredItems} = await installAppWithRuns([createRun()]);
+    await dispatch(removeSavedRun(RUN_ID));
+    expect(await countStoredItems()).toEqual(NOTHING_STORED);
   });
 });
 

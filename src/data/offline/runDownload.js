@@ -27,8 +27,13 @@ function rejectOnAbort(signal) {
   });
 }
 
+/** Lists a run's image URLs in the order in which a saved run stores them. */
+export function listPictureUrls({thumbnailUrl, imageUrls}) {
+  return [...new Set([thumbnailUrl, ...imageUrls])];
+}
+
 async function downloadPictures({config, files}, run, directory, {signal, onProgress}) {
-  const imageUrls = [...new Set([run.thumbnailUrl, ...run.imageUrls])];
+  const imageUrls = listPictureUrls(run);
   const imagePaths = {};
   let sizeBytes = 0;
   await files.makeDirectory(`${files.documentsDirectory}/${directory}`);
