@@ -88,6 +88,7 @@ test('leads from a marker through its callout to Run detail', async ({app, page}
 test('zooms in on a pressed cluster', async ({app, page}) => {
   await app.open();
   await app.openTab('Map');
+  await pressButton(page, app.t('runs.showAll'));
   await expectRendered(page, ['run-cluster']);
   await waitForMapIdle(page);
   const [{point}] = await queryMapFeatures(page, 'run-cluster');
@@ -153,6 +154,7 @@ test.describe('without a connection', () => {
     await relaunchOffline(app, page);
 
     await app.openTab('Map');
+    await pressButton(page, app.t('runs.showAll'));
 
     await expectRendered(page, ['run-start', 'run-cluster']);
   });

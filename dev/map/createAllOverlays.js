@@ -1,4 +1,5 @@
 import {createPositionLayers, createPositionOverlay} from '../../src/map/overlays/positionOverlay';
+import {createRegionEdgeOverlay} from '../../src/map/overlays/regionEdgeOverlay';
 import {createRunOverlays} from '../../src/map/overlays/routeOverlays';
 import {
   createSelectedStartOverlay,
@@ -12,6 +13,7 @@ export function createAllOverlays(colors) {
   const run = createRun();
   const position = {fix: createFix(), headingDeg: 90, isStale: false};
   return [
+    createRegionEdgeOverlay([11, 47, 12, 48], colors),
     ...createStartOverlays([run], colors, {}),
     createSelectedStartOverlay(run, colors),
     ...createRunOverlays(run, colors),

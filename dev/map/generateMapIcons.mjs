@@ -11,9 +11,8 @@ const OUTLINE = 'stroke="white" stroke-width="2" stroke-linejoin="round" paint-o
 // Each icon's size in points, and its shapes around the origin.
 const ICONS = {
   arrow: [
-    16,
-    `<circle r="6.6" fill="#FF542E" stroke="white" stroke-width="1.5"/>
-    <path d="M-1.1-2.8 1.8 0-1.1 2.8" ${WHITE_STROKE} stroke-width="1.8"/>`,
+    26,
+    `<path d="M9 0-8 8.5-3.8 0-8-8.5Z" fill="#FF542E" stroke="white" stroke-width="3.6" stroke-linejoin="round" paint-order="stroke"/>`,
   ],
   clearance: [20, ''],
   cone: [

@@ -21,6 +21,9 @@ export function MapAttribution({credits}) {
       <Touchable style={styles.target} onPress={() => setIsSheetVisible(true)}>
         <AppText
           variant="tiny"
+          // The sheet repeats this credit in scalable text.
+          allowFontScaling={false}
+          numberOfLines={1}
           style={[
             styles.credit,
             {color: colors.attribution, backgroundColor: colors.attributionFill},
@@ -46,7 +49,7 @@ export function MapAttribution({credits}) {
 
 const useStyles = createStyleHook(({fonts, spacing, touchTargets}) => ({
   target: {
-    flexShrink: 1,
+    maxWidth: '100%',
     minHeight: touchTargets.small,
     justifyContent: 'flex-end',
     paddingBottom: spacing.xs + 2,

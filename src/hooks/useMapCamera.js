@@ -5,6 +5,8 @@ import {clamp} from '../domain/clamp';
 const MAX_EDGE_PADDING = 36;
 // Of the height between the insets, so that a small phone keeps most of it for the content.
 const EDGE_PADDING_RATIO = 0.1;
+// Keeps a marker at the bottom clear of the attribution.
+const MIN_BOTTOM_PADDING = 34;
 const SIDE_PADDING = 28;
 const MOVE_DURATION_MS = 700;
 
@@ -25,7 +27,7 @@ export function useMapCamera(focus, {top = 0, bottom = 0}, mapHeight) {
       padding: {
         top: Math.round(top + edge),
         right: SIDE_PADDING,
-        bottom: Math.round(bottom + edge),
+        bottom: Math.round(bottom + Math.max(edge, MIN_BOTTOM_PADDING)),
         left: SIDE_PADDING,
       },
       durationMs: isMotionReduced ? 0 : MOVE_DURATION_MS,

@@ -2,6 +2,8 @@
  * Invisible layers of the style, bottom to top. An overlay layer names one as its `beforeId`, so
  * the drawing order does not depend on the order in which overlays appear.
  */
+export const SLOTS_ABOVE_RELIEF = {regionEdge: 'slot-region-edge'};
+
 export const SLOTS_BELOW_LABELS = {
   accuracy: 'slot-accuracy',
   route: 'slot-route',
@@ -16,4 +18,4 @@ export const SLOTS_ABOVE_LABELS = {
   position: 'slot-position',
 };
 
-export const SLOTS = {...SLOTS_BELOW_LABELS, ...SLOTS_ABOVE_LABELS};
+export const SLOTS = {...SLOTS_ABOVE_RELIEF, ...SLOTS_BELOW_LABELS, ...SLOTS_ABOVE_LABELS};

@@ -85,6 +85,11 @@ describe('live track', () => {
 });
 
 describe('position', () => {
+  it('has no cone on a stale fix', () => {
+    const {data} = createPositionOverlay({fix: createFix(), headingDeg: 90, isStale: true}, []);
+    expect(data.properties).not.toHaveProperty('headingDeg');
+  });
+
   it('scales the accuracy circle to metres', () => {
     // At 60° north and zoom level 22, a point covers 9.33 mm.
     const fix = createFix({lat: 60, accuracyM: 10});

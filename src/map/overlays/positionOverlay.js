@@ -47,11 +47,11 @@ export function createPositionLayers(colors) {
   ];
 }
 
-/** Builds the overlay of the user's position. A `headingDeg` of null hides the cone. */
+/** Builds the overlay of the user's position. A `headingDeg` of null or a stale fix hides the cone. */
 export function createPositionOverlay({fix, headingDeg, isStale}, layers) {
   const parallelLengthM = 2 * Math.PI * EARTH_RADIUS_M * Math.cos(toRadians(fix.lat));
   const accuracyRadius = (fix.accuracyM / parallelLengthM) * TILE_SIZE * 2 ** REFERENCE_ZOOM;
-  const heading = headingDeg === null ? {} : {headingDeg};
+  const heading = headingDeg === null || isStale ? {} : {headingDeg};
   return {
     id: 'position',
     data: createPointFeature(fix, {accuracyRadius, isStale, ...heading}),

@@ -60,9 +60,9 @@ function createRouteLineOverlay(points, colors) {
       {
         ...createIconLayer('route-arrows', SLOTS.route, {
           'icon-image': 'arrow',
-          'icon-size': interpolateByZoom([13, 0.8], [16, 1.1]),
+          'icon-size': interpolateByZoom([12.5, 0.7], [16, 1.2]),
           'symbol-placement': 'line',
-          'symbol-spacing': 110,
+          'symbol-spacing': 130,
           'icon-allow-overlap': false,
         }),
         minzoom: 12.5,

@@ -1,6 +1,6 @@
-import {SLOTS_ABOVE_LABELS, SLOTS_BELOW_LABELS} from '../layerSlots';
+import {SLOTS_ABOVE_LABELS, SLOTS_ABOVE_RELIEF, SLOTS_BELOW_LABELS} from '../layerSlots';
 import {createLineLabelLayers, createPointLabelLayers} from './labelLayers';
-import {createTerrainLayers} from './terrainLayers';
+import {createSurfaceLayers, createTerrainLayers} from './terrainLayers';
 import {createTransportLayers} from './transportLayers';
 
 /** The highest zoom level that has its own tiles. */
@@ -40,6 +40,8 @@ export function createMapStyle({serverUrl, tilesetVersion, colors}) {
     },
     layers: assignBaseSource([
       ...createTerrainLayers(colors),
+      ...createSlotLayers(SLOTS_ABOVE_RELIEF),
+      ...createSurfaceLayers(colors),
       ...createTransportLayers(colors),
       ...createLineLabelLayers(colors),
       ...createSlotLayers(SLOTS_BELOW_LABELS),

@@ -24,17 +24,10 @@ function createContourLayer(id, filter, paint) {
   };
 }
 
-/** Builds the layers of the ground: land cover, relief, water and buildings. */
+/** Builds the layers of the land cover and the relief. */
 export function createTerrainLayers(colors) {
   const isSettlement = matchProperty('class', ['residential', 'commercial', 'industrial']);
   const isScrub = matchProperty('subclass', ['scrub', 'heath']);
-  const isAboveGround = ['!=', ['get', 'brunnel'], 'tunnel'];
-  const getWaterwayWidth = (riverWidth, streamWidth) => [
-    'case',
-    matchProperty('class', ['river', 'canal']),
-    riverWidth,
-    streamWidth,
-  ];
 
   return [
     {id: 'snow', type: 'background', paint: {'background-color': colors.snow}},
@@ -65,6 +58,20 @@ export function createTerrainLayers(colors) {
       'line-opacity': interpolateByZoom([12, 0.4], [14, 0.62]),
       'line-width': interpolateByZoom([12, 0.7], [16, 1.4]),
     }),
+  ];
+}
+
+/** Builds the layers of what lies on the ground: water and buildings. */
+export function createSurfaceLayers(colors) {
+  const isAboveGround = ['!=', ['get', 'brunnel'], 'tunnel'];
+  const getWaterwayWidth = (riverWidth, streamWidth) => [
+    'case',
+    matchProperty('class', ['river', 'canal']),
+    riverWidth,
+    streamWidth,
+  ];
+
+  return [
     {
       id: 'waterway',
       type: 'line',

@@ -9,8 +9,9 @@ import {computeBounds} from '../../domain/geo/bounds';
 import {useLocationFix} from '../../hooks/useLocationFix';
 import {usePositionOverlays} from '../../hooks/useMapOverlays';
 import {useMeasuredHeight} from '../../hooks/useMeasuredHeight';
+import {computeOpeningBounds} from '../../map/viewBounds';
 import {ROUTES} from '../../navigation/routes';
-import {selectRunSummaries} from '../../store/catalogSlice';
+import {selectRegion, selectRunSummaries} from '../../store/catalogSlice';
 import {selectFilteredRuns} from '../../store/runListSlice';
 import {createStyleHook} from '../../theme';
 import {CenterOnMeButton} from './CenterOnMeButton';
@@ -31,6 +32,9 @@ function RunMap({navigation, route}) {
   const [calloutHeight, onCalloutLayout] = useMeasuredHeight(ESTIMATED_CALLOUT_HEIGHT);
   // A new favorite gives an equal list, which must not reset the camera.
   const runs = useSelector(selectFilteredRuns, shallowEqual);
+  const allRuns = useSelector(selectRunSummaries);
+  const region = useSelector(selectRegion);
+  const hasFilterMatches = runs.length > 0 && runs.length < allRuns.length;
   const location = useLocationFix({minMovementM: 5});
   const positionOverlays = usePositionOverlays({fix: location.fix});
   const {selectedRun, overlays, focus, setFocus, clearSelection} = useRunSelection(
@@ -38,10 +42,17 @@ function RunMap({navigation, route}) {
     route.params,
   );
 
-  const bounds = useMemo(() => {
-    const starts = runs.map(run => run.start);
-    return starts.length > 0 ? computeBounds(starts, OVERVIEW_MARGIN_M) : null;
-  }, [runs]);
+  const starts = useMemo(() => runs.map(run => run.start), [runs]);
+  const bounds = useMemo(
+    () =>
+      hasFilterMatches
+        ? computeBounds(starts, OVERVIEW_MARGIN_M)
+        : computeOpeningBounds(
+            allRuns.map(run => run.start),
+            region.bounds,
+          ),
+    [allRuns, hasFilterMatches, region, starts],
+  );
 
   const centerOn = useCallback(center => setFocus({center, zoom: OWN_POSITION_ZOOM}), [setFocus]);
   const openRun = useCallback(
@@ -51,7 +62,7 @@ function RunMap({navigation, route}) {
 
   function showAllRuns() {
     clearSelection();
-    setFocus(bounds && {bounds});
+    setFocus(starts.length > 0 ? {bounds: computeBounds(starts, OVERVIEW_MARGIN_M)} : null);
   }
 
   return (

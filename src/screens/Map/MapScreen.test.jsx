@@ -7,6 +7,8 @@ import {
 } from '../../../dev/map/mapQueries';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {getRunRowNames, openRunDetail} from '../../../dev/testing/runListQueries';
+import {isInsideBounds} from '../../domain/geo/bounds';
+import {toPosition} from '../../map/coordinates';
 import {changeFilters} from '../../store/runListSlice';
 
 async function openMap(options) {
@@ -27,6 +29,15 @@ async function pressMarker(name) {
 it('marks the start of every run', async () => {
   await openMap();
   expect(getMarkerNames()).toEqual(['Älplbahn', 'Gamsleiten', 'Mühlbachweg', 'Zirbenweg']);
+});
+
+it('fits every start after Show all runs', async () => {
+  const {user} = await openMap();
+
+  await user.press(screen.getByRole('button', {name: 'Show all runs'}));
+
+  const starts = getMapFeatures('run-start').map(({geometry}) => toPosition(geometry.coordinates));
+  expect(starts.filter(start => isInsideBounds(start, getMapCamera().bounds))).toHaveLength(4);
 });
 
 it('shows the callout and the line of a pressed run', async () => {

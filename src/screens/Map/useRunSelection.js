@@ -16,7 +16,7 @@ const CLUSTER_ZOOM_STEP = 0.5;
 
 /**
  * Holds the Map tab's selection and camera focus, and builds its overlays. Each new `params` with a
- * `runId` selects that run, even if the filters hide it. A null `focus` shows all `runs`.
+ * `runId` selects that run, even if the filters hide it. A null `focus` is the default view.
  */
 export function useRunSelection(runs, params) {
   const colors = useMapColors();
