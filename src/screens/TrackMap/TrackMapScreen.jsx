@@ -58,7 +58,7 @@ export function TrackMapScreen({route}) {
   );
 }
 
-const useStyles = createStyleHook(({colors, radii, shadows, spacing, touchTargets}) => ({
+const useStyles = createStyleHook(({colors, isDark, radii, shadows, spacing, touchTargets}) => ({
   page: {flex: 1, backgroundColor: colors.inset},
   header: {
     position: 'absolute',
@@ -75,6 +75,8 @@ const useStyles = createStyleHook(({colors, radii, shadows, spacing, touchTarget
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: isDark ? colors.border : colors.ink,
     backgroundColor: colors.ink,
     ...shadows.floating,
   },
