@@ -128,6 +128,10 @@ describe.each([
     expectWithin(summarizeWalk(601, second => ({altM: 1000 + second / 2})).ascentM, 300, 5);
   });
 
+  it('measure a climb of 18 m between two pauses', () => {
+    expectWithin(summarizeWalk(151, second => ({altM: 1000 + 0.12 * second})).ascentM, 18, 3);
+  });
+
   it('count a walk at 0.5 m/s as moving', () => {
     const track = summarizeWalk(601, second => ({northM: second / 2, speedMps: 0.5}));
 
