@@ -101,6 +101,10 @@ it("adds MapLibre's Swift package", () => {
   expect(podfile).toContain('$MLRN.post_install(installer)');
 });
 
+it("raises the resource bundles' deployment target, which Xcode 27 would reject", () => {
+  expect(podfile).toMatch(/^ +raise_resource_bundle_deployment_targets\(installer\)$/m);
+});
+
 it('targets the iOS version that react-native-zip-archive requires', () => {
   const podspec = readProjectFile('node_modules/react-native-zip-archive/RNZipArchive.podspec');
   const [, requiredVersion] = podspec.match(/:ios, '([\d.]+)'/);
