@@ -1,7 +1,10 @@
+import {createCatalog, createRun} from '../../dev/testing/factories';
 import {expect, test} from '../support/fixtures';
 
 const MORNING = '2027-01-10T10:20:00+01:00';
 const EVENING = '2027-01-10T18:00:00+01:00';
+const TWO_DAYS_MS = 48 * 60 * 60 * 1000;
+const LONG_NAME = 'Naturrodelbahn Oberhochleitenalm – Untergschwendtnerhof Nord';
 const IN_FIRNAU = {permissions: {location: 'granted'}, position: {lat: 47.158, lon: 11.38}};
 
 const getButton = (page, name) => page.getByRole('button', {name, exact: true});
@@ -79,4 +82,49 @@ test('settings', async ({app, page, capture}) => {
 
   await scrollToCenter(page.getByText(app.t('settings.privacy')));
   await capture('settings-credits');
+});
+
+test('a long name, and a run that leaves the catalog', async ({
+  app,
+  device,
+  fixtureServer,
+  page,
+  capture,
+}) => {
+  const run = createRun({name: LONG_NAME, place: 'Sankt Sigmund im Sellrain', durationMin: null});
+  fixtureServer.setCatalog(createCatalog({runs: [run]}));
+  await app.open({server: 'fixture', ...IN_FIRNAU});
+  await expect(page.getByTestId('run-row')).toBeVisible();
+  await capture('runs-long-name');
+
+  await app.openRun(LONG_NAME);
+  await scrollToCenter(page.getByRole('heading', {name: LONG_NAME}));
+  await capture('run-detail-long-name');
+
+  fixtureServer.setCatalog(createCatalog({version: 'next'}));
+  await device.setTimeMs((await device.getTimeMs()) + TWO_DAYS_MS);
+  await device.setForeground(false);
+  await device.setForeground(true);
+  await expect(page.getByText(app.t('runs.removed'))).toBeVisible();
+  await capture('run-detail-removed');
+});
+
+test('start-up failure', async ({app, page, capture}) => {
+  app.allowConsoleMessage(/^Start-up failed/);
+  await app.open({isNoticeAcknowledged: false, isStorageFull: true});
+  await expect(page.getByText(app.t('common.failure.storageTitle'))).toBeVisible();
+  await capture('start-up-failure');
+});
+
+test('render failure', async ({app, page, capture}) => {
+  app.allowConsoleMessage(/Pager failed to render/);
+  await app.open();
+  await page.evaluate(() => {
+    window.simulator.runtime.services.views.Pager = () => {
+      throw new Error('Pager failed to render');
+    };
+  });
+  await app.openRun('Firnauer Alm');
+  await expect(page.getByText(app.t('common.failure.title'))).toBeVisible();
+  await capture('render-failure');
 });

@@ -31,14 +31,13 @@ export const RunRow = memo(function RunRowContent({run, position, onPress, style
     ? t('runs.distanceAway', {distance: formatNumber(distanceKm, distanceKm < 9.95 ? 1 : 0)})
     : null;
   const lengthLabel = t('runs.kilometers', {distance: formatNumber(run.lengthKm, 1)});
-  const hasDuration = run.durationMin !== null;
-  const durationLabel = hasDuration ? formatDuration(run.durationMin) : t('runs.durationUnknown');
+  const durationLabel = run.durationMin === null ? null : formatDuration(run.durationMin);
   const labelParts = [
     run.name,
     run.place,
     distanceLabel,
     lengthLabel,
-    durationLabel,
+    durationLabel ?? t('runs.durationUnknown'),
     t(`common.difficulty.${run.difficulty}`),
     isFavorite && t('runs.favorite'),
     isSaved && t('runs.savedOffline'),
@@ -69,11 +68,11 @@ export const RunRow = memo(function RunRowContent({run, position, onPress, style
         <View style={rowStyles.figures}>
           <AppText variant="bodyStrong">{lengthLabel}</AppText>
           <AppText
-            variant={hasDuration ? 'bodyStrong' : 'caption'}
-            color={hasDuration ? 'text' : 'textSecondary'}
+            variant={durationLabel ? 'bodyStrong' : 'caption'}
+            color={durationLabel ? 'text' : 'textSecondary'}
             style={rowStyles.duration}
           >
-            {durationLabel}
+            {durationLabel ?? t('runs.noDuration')}
           </AppText>
           <DifficultyBadge difficulty={run.difficulty} />
         </View>
@@ -86,5 +85,5 @@ const useStyles = createStyleHook(({radii, spacing}) => ({
   thumbnail: {width: 100, height: 100, borderRadius: radii.thumbnail},
   narrowThumbnail: {width: 76, height: 92},
   titleLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  name: {flex: 1},
+  name: {flex: 1, minWidth: 0},
 }));

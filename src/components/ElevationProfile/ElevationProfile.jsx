@@ -32,7 +32,7 @@ export function ElevationProfile({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
-  const {formatDistance, formatMeters} = useFormatters();
+  const {formatDistance, formatKilometers, formatMeters} = useFormatters();
   const [width, setWidth] = useState(useWindowDimensions().width);
   const [scrubbedDistanceM, setScrubbedDistanceM] = useState(null);
   const layout = useMemo(
@@ -84,7 +84,7 @@ export function ElevationProfile({
           </Svg>
           {isScrubbed ? (
             <AppText variant="captionStrong" color="page" style={styles.readout}>
-              {`${formatDistance(distanceM)} · ${formatMeters(altM)}`}
+              {`${formatKilometers(distanceM)} km · ${formatMeters(altM)}`}
             </AppText>
           ) : null}
         </View>

@@ -5,12 +5,14 @@ import {DifficultyBadge} from '../../components/DifficultyBadge';
 import {FigureRow} from '../../components/FigureRow';
 import {HeroCard} from '../../components/HeroCard';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {createStyleHook} from '../../theme';
 import {PictureCarousel} from './PictureCarousel';
 
 export function RunHero({run}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const {formatNumber, formatHours} = useFormatters();
 
   const figures = [
@@ -28,7 +30,7 @@ export function RunHero({run}) {
           </AppText>
           <DifficultyBadge difficulty={run.difficulty} isOnHero />
         </View>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant={isNarrow ? 'rowTitle' : 'heading'}>
           {run.name}
         </AppText>
       </View>
