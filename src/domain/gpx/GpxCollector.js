@@ -38,8 +38,8 @@ class LineCollector {
       this.isSegmentEmpty = false;
       this.segmentIndex += 1;
     }
-    const {lat, lon, altM, timeMs} = point;
-    this.points.push({lat, lon, altM, accuracyM: null, timeMs, segmentIndex: this.segmentIndex});
+    point.segmentIndex = this.segmentIndex;
+    this.points.push(point);
   }
 }
 

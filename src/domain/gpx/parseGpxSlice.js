@@ -18,6 +18,8 @@ const sliceParser = createXmlParser({
   processEntities: false,
   htmlEntities: false,
   trimValues: true,
+  // Null keeps a value as it is, without the library's attempt to convert it.
+  attributeValueProcessor: () => null,
 });
 
 /** Returns the names of the elements that enclose the end marker, outermost first. */

@@ -53,8 +53,7 @@ function readFields(content) {
 /**
  * Reads a `trkpt` or `rtept` element whose content is unparsed.
  *
- * @returns {{lat: number, lon: number, altM: number|null, timeMs: number|null}|null}
- *   Null if the element has no valid position.
+ * @returns {import('../tracks/trackStats').TrackPoint|null} Null if the element has no valid position.
  */
 export function readGpxPoint(element, tagName) {
   const attributes = getAttributes(element);
@@ -68,6 +67,8 @@ export function readGpxPoint(element, tagName) {
     lat,
     lon,
     altM: parseNumber(ele, MIN_ALTITUDE_M, MAX_ALTITUDE_M),
+    accuracyM: null,
     timeMs: parseTimeMs(time),
+    segmentIndex: 0,
   };
 }

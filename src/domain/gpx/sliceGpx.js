@@ -16,7 +16,8 @@ const LONG_TEXT = /((?:>|<!)[^<>]{1000})[^<>]+([^<>]{2})/g;
  */
 function findSliceEnd(text, startIndex) {
   const pattern = new RegExp(POINT_OR_SECTION_START);
-  pattern.lastIndex = startIndex;
+  const hasSection = text.slice(startIndex, startIndex + SLICE_LENGTH + 1).includes('<!');
+  pattern.lastIndex = hasSection ? startIndex : startIndex + SLICE_LENGTH;
   for (let match = pattern.exec(text); match !== null; match = pattern.exec(text)) {
     const token = match[0];
     if (token === '<!ENTITY') {
