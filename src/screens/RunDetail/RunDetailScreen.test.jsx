@@ -47,6 +47,12 @@ describe('facts', () => {
 
     expect(screen.getByLabelText('Difficulty: Easy (estimated)')).toBeOnTheScreen();
   });
+
+  it('say that an estimated duration is for the walk where a lift also exists', async () => {
+    await renderRunDetail({ascentType: 'both', durationMin: 50, isDurationEstimated: true});
+
+    expect(screen.getByLabelText('Up and down: 50 min (estimated, on foot)')).toBeOnTheScreen();
+  });
 });
 
 describe('the description', () => {

@@ -19,10 +19,17 @@ export function RunFacts({run}) {
   const unknown = t('common.unknown');
   const markEstimate = (value, isEstimate) => (isEstimate ? t('runs.estimated', {value}) : value);
   const formatFlag = flag => (flag === null ? unknown : t(flag ? 'common.yes' : 'common.no'));
-  const duration =
-    run.durationMin === null
-      ? unknown
-      : markEstimate(formatDuration(run.durationMin), run.isDurationEstimated);
+
+  function describeDuration() {
+    if (run.durationMin === null) {
+      return unknown;
+    }
+    const value = formatDuration(run.durationMin);
+    // Where both ways up exist, the server estimates the walk.
+    return run.isDurationEstimated && run.ascentType === 'both'
+      ? t('runs.estimatedOnFoot', {value})
+      : markEstimate(value, run.isDurationEstimated);
+  }
 
   const facts = [
     {
@@ -30,7 +37,7 @@ export function RunFacts({run}) {
       label: t('runs.facts.wayUp'),
       value: t(`runs.ascentType.${run.ascentType}`),
     },
-    {icon: Clock, label: t('runs.facts.duration'), value: duration},
+    {icon: Clock, label: t('runs.facts.duration'), value: describeDuration()},
     {icon: TrendingUp, label: t('runs.facts.ascent'), value: formatMeters(run.ascentM)},
     {icon: ArrowUpToLine, label: t('runs.facts.highest'), value: formatMeters(run.maxAltM)},
     {icon: ArrowDownToLine, label: t('runs.facts.lowest'), value: formatMeters(run.minAltM)},
