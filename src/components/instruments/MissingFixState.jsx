@@ -2,6 +2,9 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Satellite from 'lucide-react-native/icons/satellite';
 import {useTranslation} from 'react-i18next';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
+import {AppText} from '../AppText';
+import {Card} from '../Card';
 import {EmptyState} from '../EmptyState';
 import {LocationPermissionPrompt} from '../LocationPermissionPrompt';
 
@@ -13,7 +16,19 @@ import {LocationPermissionPrompt} from '../LocationPermissionPrompt';
  */
 export function MissingFixState({location, purpose}) {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrowWindow();
 
+  // On a small phone the illustration would push the buttons out of view.
+  if (!location.isGranted && isNarrow) {
+    return (
+      <Card>
+        <AppText role="heading" variant="rowTitle">
+          {t('common.location.title')}
+        </AppText>
+        <LocationPermissionPrompt message={purpose} size="small" />
+      </Card>
+    );
+  }
   if (!location.isGranted) {
     return (
       <EmptyState icon={MapPinOff} title={t('common.location.title')}>

@@ -38,7 +38,13 @@ function EdgePeak({sighting, side}) {
     <View accessible style={[styles.chip, styles[side]]}>
       <Icon size={16} color={colors.accentText} style={styles.icon} />
       <View style={styles.texts}>
-        <AppText variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="captionStrong"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+          maxFontSizeMultiplier={1.3}
+        >
           {sighting.peak.name}
         </AppText>
         <AppText variant="tiny" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>

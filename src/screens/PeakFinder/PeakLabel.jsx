@@ -78,7 +78,14 @@ const LabelText = memo(function LabelTextContent({sighting}) {
 });
 
 const useStyles = createStyleHook(({colors, shadows}) => ({
-  leader: {position: 'absolute', width: 2, marginLeft: -1, backgroundColor: colors.card},
+  // The white halo keeps the line visible against forest and a dark sky.
+  leader: {
+    position: 'absolute',
+    width: 2,
+    marginLeft: -1,
+    boxShadow: `0 0 2px ${colors.white}`,
+    backgroundColor: colors.card,
+  },
   dot: {
     position: 'absolute',
     width: SUMMIT_DOT_SIZE_PX,

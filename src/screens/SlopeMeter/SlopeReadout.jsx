@@ -34,7 +34,9 @@ export function SlopeReadout({slopeDeg, isHeld}) {
 
   return (
     <View style={styles.stage}>
-      <SlopeGauge width={gaugeWidth} slopeDeg={slopeDeg ?? 0} activeBand={band} />
+      <View style={band ? null : styles.waiting}>
+        <SlopeGauge width={gaugeWidth} slopeDeg={slopeDeg ?? 0} activeBand={band} />
+      </View>
       <AppText
         variant="display"
         allowFontScaling={false}
@@ -58,5 +60,6 @@ export function SlopeReadout({slopeDeg, isHeld}) {
 
 const useStyles = createStyleHook(({spacing}) => ({
   stage: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs},
+  waiting: {opacity: 0.25},
   text: {textAlign: 'center'},
 }));
