@@ -7,10 +7,9 @@ import {AppText} from './AppText';
  * Large numerals under "Label, unit" captions. Each figure's accessible name is
  * "Label, unit: value".
  *
- * @param {{figures: {label: string, unit?: string, value: string}[], isSmall?: boolean,
- *   hasShrinkingCaptions?: boolean}} props A caption that is too long wraps unless it may shrink.
+ * @param {{figures: {label: string, unit?: string, value: string}[], isSmall?: boolean}} props
  */
-export function FigureRow({figures, isSmall = false, hasShrinkingCaptions = false}) {
+export function FigureRow({figures, isSmall = false}) {
   const styles = useStyles();
   const isNarrow = useIsNarrowWindow();
 
@@ -26,12 +25,7 @@ export function FigureRow({figures, isSmall = false, hasShrinkingCaptions = fals
             aria-label={`${caption}: ${value}`}
             style={styles.figure}
           >
-            <AppText
-              variant={isNarrow ? 'tiny' : 'caption'}
-              color="textSecondary"
-              numberOfLines={hasShrinkingCaptions ? 1 : undefined}
-              adjustsFontSizeToFit={hasShrinkingCaptions}
-            >
+            <AppText variant={isNarrow ? 'tiny' : 'caption'} color="textSecondary">
               {caption}
             </AppText>
             <AppText

@@ -9,6 +9,7 @@ export const SLOTS_BELOW_LABELS = {
   route: 'slot-route',
   trackCasing: 'slot-track-casing',
   track: 'slot-track',
+  routeArrow: 'slot-route-arrow',
 };
 
 export const SLOTS_ABOVE_LABELS = {

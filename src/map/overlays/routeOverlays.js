@@ -58,11 +58,11 @@ function createRouteLineOverlay(points, colors) {
     layers: [
       ...createCasedLineLayers('route', lineOptions, colors),
       {
-        ...createIconLayer('route-arrows', SLOTS.route, {
+        ...createIconLayer('route-arrows', SLOTS.routeArrow, {
           'icon-image': 'arrow',
           'icon-size': interpolateByZoom([12.5, 0.7], [16, 1.2]),
           'symbol-placement': 'line',
-          'symbol-spacing': 130,
+          'symbol-spacing': 100,
           'icon-allow-overlap': false,
         }),
         minzoom: 12.5,

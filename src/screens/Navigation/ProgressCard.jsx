@@ -79,7 +79,7 @@ export function ProgressCard({name, route, runId, navigationState, isCompact}) {
           ) : null}
         </View>
       )}
-      <FigureRow figures={figures} hasShrinkingCaptions={isCompact} />
+      <FigureRow figures={figures} />
       {hasProfile ? (
         <View style={styles.profile}>
           <ElevationProfile
