@@ -1,6 +1,6 @@
 import {RefusedFileError} from '../RefusedFileError';
 
-const SLICE_LENGTH = 16 * 1024;
+const SLICE_LENGTH = 32 * 1024;
 const MAX_SLICE_LENGTH = 256 * 1024;
 
 const POINT_OR_SECTION_START = /<(?:trkpt|rtept|wpt)\s|<!--|<!\[CDATA\[|<!ENTITY/g;
