@@ -6,7 +6,9 @@ import {createNativeServices} from './createNativeServices';
 // These libraries throw on import without their native modules.
 jest.mock('@d11/react-native-fast-image', () => ({}));
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
-jest.mock('@maplibre/maplibre-react-native', () => ({}));
+jest.mock('@maplibre/maplibre-react-native', () => ({
+  TransformRequestManager: {addUrlTransform: jest.fn()},
+}));
 jest.mock('@notifee/react-native', () => ({
   onBackgroundEvent: jest.fn(),
   registerForegroundService: jest.fn(),
