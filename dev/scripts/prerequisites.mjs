@@ -19,7 +19,7 @@ export function checkPrerequisites() {
     throw new SetupError('Python is missing: install it and Poetry, as the README describes.');
   }
   if (!getIsInstalled('poetry')) {
-    throw new SetupError('Poetry is missing: install it, then run `poetry -C server install`.');
+    throw new SetupError('Poetry is missing: install it, then run `poetry install` in server/.');
   }
-  throw new SetupError("The server's packages are missing: run `poetry -C server install`.");
+  throw new SetupError("The server's packages are missing: run `poetry install` in server/.");
 }
