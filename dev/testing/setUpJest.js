@@ -18,7 +18,9 @@ const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'Clock', 'RecordingSummary'];
 const logError = console.error;
 console.error = (...args) => {
   const [message, componentName] = args;
-  if (!(TIMER_DRIVEN_COMPONENTS.includes(componentName) && message.includes('not wrapped in act'))) {
+  if (!(
+    TIMER_DRIVEN_COMPONENTS.includes(componentName) && message.includes('not wrapped in act')
+  )) {
     logError(...args);
   }
 };
