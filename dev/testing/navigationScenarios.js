@@ -40,7 +40,7 @@ export function repeatPosition(position, count) {
 }
 
 /** Returns the state after each position, at one fix a second. A third value is the accuracy. */
-export function navigate(route, positions) {
+export function followPositions(route, positions) {
   let state = INITIAL_NAVIGATION_STATE;
   return positions.map((position, index) => {
     const fix = {
@@ -55,11 +55,11 @@ export function navigate(route, positions) {
 }
 
 export function getFinalStatus(route, positions) {
-  return navigate(route, positions).at(-1).status;
+  return followPositions(route, positions).at(-1).status;
 }
 
 export function getFinalWay(route, positions) {
-  const way = computeRemainingWay(route, navigate(route, positions).at(-1));
+  const way = computeRemainingWay(route, followPositions(route, positions).at(-1));
   const heightM = way.heightM === null ? null : Math.round(way.heightM);
   return {...way, distanceM: Math.round(way.distanceM), heightM};
 }

@@ -1,6 +1,6 @@
 /**
  * The way up beside a run: a lift or a separate path. It leaves the line at the bottom and may cross
- * it many times, so being off the line is no mistake until the user has followed the line again.
+ * it many times, so being off the line raises no alert until the user has followed the line again.
  *
  * @typedef {object} Bypass
  * @property {{fix: object, alongM: number}|null} entry Where the user came close to the line.

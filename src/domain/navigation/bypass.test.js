@@ -1,8 +1,8 @@
 import {
   createRunFromCorners,
+  followPositions,
   getFinalStatus,
   getFinalWay,
-  navigate,
   repeatPosition,
   sampleLine,
 } from '../../../dev/testing/navigationScenarios';
@@ -27,7 +27,7 @@ const RIDE = CORNERS.slice(1).flatMap((corner, index) => sampleLine(CORNERS[inde
 const LIFT_RIDE = sampleLine(BOTTOM, TOP);
 
 function hasAlert(route, positions) {
-  return navigate(route, positions).some(({status}) => status === 'offRoute');
+  return followPositions(route, positions).some(({status}) => status === 'offRoute');
 }
 
 describe('raises no alert', () => {

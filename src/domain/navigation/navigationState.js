@@ -40,7 +40,7 @@ function updateOnRoute(route, state, fix, {offsetM, candidates}) {
   // A single outlier would look like a turnaround, so a long step waits for the next fix.
   const hasSkippedFix =
     !state.hasSkippedFix && movedM > OUTLIER_STEP_RANGE_M.min && movedM < OUTLIER_STEP_RANGE_M.max;
-  // Standing still must not pile up evidence for a neighboring leg.
+  // Standing still must not accumulate evidence for a neighboring leg.
   const isStanding = movedM < MIN_STEP_M;
   if ((isStanding || hasSkippedFix) && state.progress !== null && state.status !== 'offRoute') {
     return {...state, offsetM, hasSkippedFix, leftAtMs: null};
@@ -80,7 +80,7 @@ function updateOffRoute(route, state, fix, offsetM) {
   if (isBypassing(route, state)) {
     return updateBypassOffRoute(route, leftState, fix);
   }
-  // Walking from the end of a track to the car is no mistake.
+  // Walking from the end of a track to the car raises no alert.
   return state.status === 'finished' ? leftState : {...leftState, status: 'offRoute'};
 }
 

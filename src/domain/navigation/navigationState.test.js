@@ -1,9 +1,9 @@
 import {
   createRunFromCorners,
   createTrackFromCorners,
+  followPositions,
   getFinalStatus,
   getFinalWay,
-  navigate,
   repeatPosition,
   sampleLine,
 } from '../../../dev/testing/navigationScenarios';
@@ -59,7 +59,9 @@ describe('progress on a run', () => {
 
   it('keeps the goal after one fix that is 80 m behind', () => {
     const positions = [...sampleLine([0, 0], [300, 0]), [220, 0], [305, 0], [310, 0]];
-    const directions = navigate(STRAIGHT_RUN, positions).map(({progress}) => progress.direction);
+    const directions = followPositions(STRAIGHT_RUN, positions).map(
+      ({progress}) => progress.direction,
+    );
     expect(new Set(directions)).toEqual(new Set([1]));
   });
 
@@ -93,7 +95,7 @@ describe('switchbacks', () => {
     const ride = SWITCHBACK_CORNERS.slice(1)
       .flatMap((corner, index) => sampleLine(SWITCHBACK_CORNERS[index], corner, 10).slice(1))
       .map(([east, north]) => [east, north + biasM]);
-    const errorsM = navigate(SWITCHBACK_RUN, [[0, 40], ...ride]).map(({progress}, index) =>
+    const errorsM = followPositions(SWITCHBACK_RUN, [[0, 40], ...ride]).map(({progress}, index) =>
       Math.abs(progress.projection.alongM - index * 10),
     );
     expect(Math.max(...errorsM)).toBeLessThan(40);
@@ -155,7 +157,7 @@ describe('leaving the route', () => {
   });
 
   it('gives the distance of a user who is far away', () => {
-    const [{status, offsetM}] = navigate(STRAIGHT_RUN, [[500, 3000]]);
+    const [{status, offsetM}] = followPositions(STRAIGHT_RUN, [[500, 3000]]);
     expect([status, Math.round(offsetM)]).toEqual(['far', 3000]);
   });
 });
@@ -185,6 +187,17 @@ describe('progress on a track', () => {
     });
   });
 
+  it.each([11, 31, 32, 33, 100, 199])('finds a summit at point %i of 200', summitIndex => {
+    const track = createTrackFromCorners(
+      sampleLine([0, 0], [1990, 0], 10).map(([east], index) => [
+        east,
+        0,
+        index === summitIndex ? 1080 : 1000,
+      ]),
+    );
+    expect(getFinalWay(track, [[95, 0]])).toMatchObject({isClimbing: true, heightM: 80});
+  });
+
   it('has no height without altitudes', () => {
     const track = createTrackFromCorners(sampleLine([0, 0], [500, 0], 100));
     expect(getFinalWay(track, [[100, 0]])).toMatchObject({distanceM: 400, heightM: null});
@@ -208,7 +221,7 @@ describe('progress on a track', () => {
   });
 
   it('is finished on reaching a track of one point', () => {
-    const statuses = navigate(createTrackFromCorners([[0, 0]]), [
+    const statuses = followPositions(createTrackFromCorners([[0, 0]]), [
       [200, 0],
       [10, 0],
     ]).map(state => state.status);

@@ -3,23 +3,31 @@ import {FORWARD} from './routeMatching';
 // A track that rises less than this before its end counts as a descent.
 const MIN_CLIMB_M = 20;
 
-function findAltitudeRange(vertices, startIndex, endIndex, altM) {
+function findAltitudeRange({vertices, blocks}, startIndex, endIndex, altM) {
   let [minAltM, maxAltM] = [altM, altM];
-  for (let index = startIndex; index < endIndex; index += 1) {
-    minAltM = Math.min(minAltM, vertices[index].altM);
-    maxAltM = Math.max(maxAltM, vertices[index].altM);
+  for (const block of blocks) {
+    if (block.startIndex >= startIndex && block.endIndex <= endIndex) {
+      minAltM = Math.min(minAltM, block.minAltM);
+      maxAltM = Math.max(maxAltM, block.maxAltM);
+      continue;
+    }
+    const overlapEndIndex = Math.min(block.endIndex, endIndex);
+    for (let index = Math.max(block.startIndex, startIndex); index < overlapEndIndex; index += 1) {
+      minAltM = Math.min(minAltM, vertices[index].altM);
+      maxAltM = Math.max(maxAltM, vertices[index].altM);
+    }
   }
   return {minAltM, maxAltM};
 }
 
-function computeRemainingHeight({kind, vertices}, {index, altM}, isForward) {
+function computeRemainingHeight(route, {index, altM}, isForward) {
   if (altM === null) {
     return {isClimbing: false, heightM: null};
   }
   const {minAltM, maxAltM} = isForward
-    ? findAltitudeRange(vertices, index + 1, vertices.length, altM)
-    : findAltitudeRange(vertices, 0, index + 1, altM);
-  const isClimbing = kind === 'run' ? !isForward : maxAltM - altM >= MIN_CLIMB_M;
+    ? findAltitudeRange(route, index + 1, route.vertices.length, altM)
+    : findAltitudeRange(route, 0, index + 1, altM);
+  const isClimbing = route.kind === 'run' ? !isForward : maxAltM - altM >= MIN_CLIMB_M;
   return {isClimbing, heightM: isClimbing ? maxAltM - altM : altM - minAltM};
 }
 

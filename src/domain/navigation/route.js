@@ -2,7 +2,9 @@ import {computeDistanceM} from '../geo/distance';
 
 // Closer points add no shape, and the jitter of a recorded rest would add false bends.
 const MIN_VERTEX_SPACING_M = 8;
-const VERTICES_PER_BLOCK = 32;
+const MIN_VERTICES_PER_BLOCK = 32;
+// A fix is compared with every block, so a long track gets larger blocks instead of more.
+const MAX_BLOCK_COUNT = 1000;
 
 /**
  * @typedef {object} RouteVertex
@@ -12,11 +14,17 @@ const VERTICES_PER_BLOCK = 32;
  * @property {number} alongM The distance from the first point, without the gaps between segments.
  * @property {boolean} isConnected Whether the line continues to the next vertex.
  *
+ * @typedef {object} RouteBlock A range of vertices, which a search can skip as a whole.
+ * @property {number} startIndex
+ * @property {number} endIndex Exclusive.
+ * @property {number} radiusM The radius around its first vertex that contains its edges.
+ * @property {number} minAltM Meaningless on a route without altitudes, as is `maxAltM`.
+ * @property {number} maxAltM
+ *
  * @typedef {object} Route
  * @property {'run'|'track'} kind A run is climbed and ridden; a track leads to its last point.
  * @property {RouteVertex[]} vertices
- * @property {{startIndex: number, endIndex: number, radiusM: number}[]} blocks Ranges of vertices,
- *   each with the radius around its first vertex that contains its edges.
+ * @property {RouteBlock[]} blocks
  * @property {number} lengthM
  * @property {boolean} hasOtherWayUp Whether a lift or a separate path leads to a run's top.
  */
@@ -43,13 +51,18 @@ function selectVertices(points) {
 }
 
 function createBlocks(vertices) {
+  const blockSize = Math.max(MIN_VERTICES_PER_BLOCK, Math.ceil(vertices.length / MAX_BLOCK_COUNT));
   const blocks = [];
-  for (let startIndex = 0; startIndex < vertices.length; startIndex += VERTICES_PER_BLOCK) {
-    const members = vertices.slice(startIndex, startIndex + VERTICES_PER_BLOCK + 1);
+  for (let startIndex = 0; startIndex < vertices.length; startIndex += blockSize) {
+    const endIndex = Math.min(startIndex + blockSize, vertices.length);
+    const members = vertices.slice(startIndex, endIndex + 1);
+    const altitudesM = vertices.slice(startIndex, endIndex).map(vertex => vertex.altM);
     blocks.push({
       startIndex,
-      endIndex: Math.min(startIndex + VERTICES_PER_BLOCK, vertices.length),
+      endIndex,
       radiusM: Math.max(...members.map(vertex => computeDistanceM(members[0], vertex))),
+      minAltM: Math.min(...altitudesM),
+      maxAltM: Math.max(...altitudesM),
     });
   }
   return blocks;

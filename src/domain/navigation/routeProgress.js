@@ -16,7 +16,7 @@ const MAX_LEG_CHANGE_STEP_M = 200;
  * @property {number} furthestAlongM The furthest point reached in `direction`.
  */
 
-/** Returns 'top' or 'bottom' near the ends of a run, where people wait and mill around, else null. */
+/** Returns 'top' or 'bottom' near the ends of a run, where users move in no direction, else null. */
 export function getEndZone({kind, lengthM}, alongM) {
   const zoneM = Math.min(MAX_END_ZONE_M, lengthM / 3);
   if (kind !== 'run' || (alongM > zoneM && alongM < lengthM - zoneM)) {

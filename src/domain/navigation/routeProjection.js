@@ -54,14 +54,14 @@ export function projectOntoRoute({vertices, blocks}, position, radiusM) {
     }
   });
 
-  const candidates = projections.filter((projection, order) => {
-    const isBeatenBy = neighbor =>
+  const candidates = projections.filter((projection, listIndex) => {
+    const isFartherThan = neighbor =>
       neighbor !== undefined &&
       Math.abs(neighbor.index - projection.index) === 1 &&
       neighbor.offsetM < projection.offsetM;
     const isLocalMinimum =
       projection.isPerpendicular ||
-      !(isBeatenBy(projections[order - 1]) || isBeatenBy(projections[order + 1]));
+      !(isFartherThan(projections[listIndex - 1]) || isFartherThan(projections[listIndex + 1]));
     return isLocalMinimum && projection.offsetM <= radiusM;
   });
   const offsetM = projections.reduce((minM, edge) => Math.min(minM, edge.offsetM), nearestBlockM);
