@@ -2,7 +2,7 @@ import {createTestRecorder, waitForPendingWork} from '../../dev/testing/createTe
 import {createExactFixes, OUTING_START_MS} from '../../dev/testing/simulateOuting';
 import {listTrackPoints} from '../data/database/trackPointRepository';
 import {findOpenTrack, listFinishedTracks} from '../data/database/trackRepository';
-import {computeTrackStats} from '../domain/tracks/trackStats';
+import {accumulateStats, readTrackStats} from '../domain/tracks/trackStats';
 
 const HOUR_MS = 3_600_000;
 const FOREGROUND_ONLY = {permissions: {location: 'granted'}};
@@ -109,7 +109,7 @@ describe('storage', () => {
     const context = await startRecorder();
     await context.feedFixes(createRideFixes(450));
 
-    const recomputedStats = computeTrackStats(await readStoredPoints(context));
+    const recomputedStats = readTrackStats(accumulateStats(await readStoredPoints(context)));
 
     expect(getTrack(context.recorder)).toMatchObject(recomputedStats);
     expect(await findOpenTrack(context.services.database)).toMatchObject(recomputedStats);

@@ -5,7 +5,7 @@ import {listPhotos} from '../data/database/photoRepository';
 import {listTrackPoints} from '../data/database/trackPointRepository';
 import {findTrack} from '../data/database/trackRepository';
 import {purgeStagedPhotos, removePhoto, storePhoto} from '../data/photoStorage';
-import {computeTrackStats} from '../domain/tracks/trackStats';
+import {accumulateStats, readTrackStats} from '../domain/tracks/trackStats';
 
 const FIXES_PER_STEP = 8;
 const STEP_NAMES = ['ride', 'ride', 'pause', 'resume', 'addPhoto', 'removePhoto', 'stopAndUndo'];
@@ -75,7 +75,7 @@ describe('after a kill that follows any write', () => {
 
   it('has a paused or finished track whose statistics match its points', () =>
     checkAfterAnyKill(async ({services: {database}, trackId}) => {
-      const stats = computeTrackStats(await listTrackPoints(database, trackId));
+      const stats = readTrackStats(accumulateStats(await listTrackPoints(database, trackId)));
 
       expect(await findTrack(database, trackId)).toMatchObject({
         ...stats,

@@ -1,5 +1,4 @@
-import {summarizeTrack} from '../../domain/tracks/summarizeTrack';
-import {accumulateStats, addPointToStats, readTrackStats} from '../../domain/tracks/trackStats';
+import {createTrackSummarizer} from '../../domain/tracks/summarizeTrack';
 import {buildInsertPointStatements} from '../database/trackPointRepository';
 import {
   buildInsertTrackStatement,
@@ -13,14 +12,14 @@ const POINTS_PER_BATCH = 2000;
 /** Stores a track and its points in short batches, hidden until `publishAtomically` ends. */
 export async function stageTrack(database, track, points, reportProgress) {
   await database.executeBatch([buildInsertTrackStatement({...track, state: 'staged'})]);
-  const accumulator = accumulateStats([]);
+  const summarizer = createTrackSummarizer(points);
   for (let firstSeq = 0; firstSeq < points.length; firstSeq += POINTS_PER_BATCH) {
     const batchPoints = points.slice(firstSeq, firstSeq + POINTS_PER_BATCH);
-    batchPoints.forEach(point => addPointToStats(accumulator, point));
+    summarizer.advanceTo(firstSeq + batchPoints.length);
     await database.executeBatch(buildInsertPointStatements(track.id, batchPoints, firstSeq));
     await reportProgress((firstSeq + batchPoints.length) / points.length);
   }
-  await updateTrack(database, track.id, summarizeTrack(points, readTrackStats(accumulator)));
+  await updateTrack(database, track.id, summarizer.finishSummary());
 }
 
 /**

@@ -119,6 +119,21 @@ function buildSections(intervals, getActivity) {
   return sections;
 }
 
+/** Returns a track's `descents` and `liftCount`, and `getActivity` for each of its `intervals`. */
+export function classifyIntervals(points, intervals) {
+  const legs = splitAtReversals(intervals, MIN_ASCENT_M);
+  const lifts = legs
+    .flatMap(leg => findSpans(leg, isRisingFast, MAX_LIFT_INTERRUPTION_S))
+    .filter(isLift);
+  const descents = legs.flatMap(leg => findSpans(leg, isRiding, Infinity)).filter(isDescent);
+  const getActivity = assignActivities(intervals, lifts, descents);
+  return {
+    descents: descents.map(span => describeDescent(points, span, getActivity)),
+    liftCount: lifts.length,
+    getActivity,
+  };
+}
+
 /**
  * Splits a track into walk, lift, ride and rest. Indexes are inclusive. A section never spans two
  * segments, and points without times belong to no section.
@@ -133,21 +148,11 @@ function buildSections(intervals, getActivity) {
  */
 export function analyzeActivities(points) {
   const intervals = splitIntoIntervals(points);
-  const legs = splitAtReversals(intervals, MIN_ASCENT_M);
-  const lifts = legs
-    .flatMap(leg => findSpans(leg, isRisingFast, MAX_LIFT_INTERRUPTION_S))
-    .filter(isLift);
-  const descents = legs.flatMap(leg => findSpans(leg, isRiding, Infinity)).filter(isDescent);
-  const getActivity = assignActivities(intervals, lifts, descents);
+  const {descents, liftCount, getActivity} = classifyIntervals(points, intervals);
 
   const durationsS = {walk: 0, lift: 0, ride: 0, rest: 0};
   for (const interval of intervals) {
     durationsS[getActivity(interval)] += interval.durationS;
   }
-  return {
-    sections: buildSections(intervals, getActivity),
-    descents: descents.map(span => describeDescent(points, span, getActivity)),
-    liftCount: lifts.length,
-    durationsS,
-  };
+  return {sections: buildSections(intervals, getActivity), descents, liftCount, durationsS};
 }

@@ -172,8 +172,8 @@ describe('ten laps on a hill of 25 m', () => {
 });
 
 it('keeps a slow walk without a speed moving when drift shortens its displacement', () => {
-  const driftM = second => -3 * Math.sin((2 * Math.PI * second) / 120);
-  const fixes = createExactFixes(1801, second => ({northM: 0.42 * second + driftM(second)}));
+  const computeDriftM = second => -3 * Math.sin((2 * Math.PI * second) / 120);
+  const fixes = createExactFixes(1801, second => ({northM: 0.42 * second + computeDriftM(second)}));
 
   expectWithin(summarizeFixes(fixes).movingTimeS, 1800, 54);
 });

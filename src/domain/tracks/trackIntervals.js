@@ -30,8 +30,11 @@ function createInterval(points, startIndex, endIndex) {
   };
 }
 
-/** Splits the timed points into the intervals that the moving time is measured on. */
-export function splitIntoIntervals(points) {
+/**
+ * Splits the timed points into the intervals that the moving time is measured on. Pass each index
+ * of `points` to `addIndex` in order; `finishIntervals` then returns the intervals.
+ */
+export function createIntervalSplitter(points) {
   const intervals = [];
   let startIndex = null;
   let endIndex = null;
@@ -44,7 +47,8 @@ export function splitIntoIntervals(points) {
     endIndex = index;
   }
 
-  points.forEach((point, index) => {
+  function addIndex(index) {
+    const point = points[index];
     if (point.timeMs === null) {
       return;
     }
@@ -57,9 +61,21 @@ export function splitIntoIntervals(points) {
     if (point.timeMs - points[startIndex].timeMs >= SPEED_INTERVAL_MS) {
       restartInterval(index);
     }
-  });
-  restartInterval(null);
-  return intervals;
+  }
+
+  function finishIntervals() {
+    restartInterval(null);
+    return intervals;
+  }
+
+  return {addIndex, finishIntervals};
+}
+
+/** Returns the intervals of a whole track. */
+export function splitIntoIntervals(points) {
+  const splitter = createIntervalSplitter(points);
+  points.forEach((_, index) => splitter.addIndex(index));
+  return splitter.finishIntervals();
 }
 
 /** Returns the sum of one numeric field over `items`. */

@@ -143,8 +143,3 @@ export function accumulateStats(points) {
   points.forEach(point => addPointToStats(accumulator, point));
   return accumulator;
 }
-
-/** Returns the statistics of a whole track. */
-export function computeTrackStats(points) {
-  return readTrackStats(accumulateStats(points));
-}

@@ -1,12 +1,12 @@
 import {offsetPosition} from '../../../dev/testing/simulateOuting';
-import {computeTrackStats} from './trackStats';
+import {accumulateStats, readTrackStats} from './trackStats';
 
 function createPoint({northM = 0, timeS = null, ...fields}) {
   const timeMs = timeS === null ? null : timeS * 1000;
   return {...offsetPosition({northM}), altM: null, timeMs, segmentIndex: 0, ...fields};
 }
 
-const computeStats = descriptions => computeTrackStats(descriptions.map(createPoint));
+const computeStats = descriptions => readTrackStats(accumulateStats(descriptions.map(createPoint)));
 const computeAltitudeStats = altitudesM => computeStats(altitudesM.map(altM => ({altM})));
 
 it('sums the distance between consecutive points', () => {
