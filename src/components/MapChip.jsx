@@ -1,11 +1,12 @@
 import {View} from 'react-native';
-import {createStyleHook, useTheme} from '../theme';
+import {useTheme} from '../theme';
 import {AppText} from './AppText';
+import {useMapChipStyles} from './useMapChipStyles';
 
 /** An ink pill over a map, with a Lucide `icon` and a `text`. `label` is its accessible name. */
 export function MapChip({icon: Icon, text, label}) {
   const {colors} = useTheme();
-  const styles = useStyles();
+  const styles = useMapChipStyles();
   return (
     <View style={styles.chip}>
       <Icon size={18} color={colors.white} />
@@ -15,21 +16,3 @@ export function MapChip({icon: Icon, text, label}) {
     </View>
   );
 }
-
-const useStyles = createStyleHook(({colors, isDark, radii, shadows, spacing, touchTargets}) => ({
-  chip: {
-    flexShrink: 1,
-    minHeight: touchTargets.small,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.pill,
-    backgroundColor: colors.ink,
-    // The night map is as dark as the ink.
-    borderWidth: isDark ? 1 : 0,
-    borderColor: colors.border,
-    ...shadows.floating,
-  },
-  text: {flexShrink: 1, fontVariant: ['tabular-nums']},
-}));

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {useMapChipStyles} from '../../components/useMapChipStyles';
 import {useFormatters} from '../../hooks/useFormatters';
 import {createStyleHook, InverseTheme, useTheme} from '../../theme';
 
@@ -15,7 +16,7 @@ const QUALITY_STYLES = {
 /** A pill with signal bars and the accuracy of the latest fix. */
 export function GpsIndicator({signal: {fix, quality, isGranted}}) {
   const {t} = useTranslation();
-  const styles = useStyles();
+  const styles = useMapChipStyles();
   const {formatMeters} = useFormatters();
   const text =
     quality === 'none'
@@ -27,7 +28,7 @@ export function GpsIndicator({signal: {fix, quality, isGranted}}) {
       accessible
       role="group"
       aria-label={`${t(`recording.gps.quality.${quality}`)}, ${text}`}
-      style={styles.pill}
+      style={styles.chip}
     >
       <InverseTheme>
         <SignalBars {...QUALITY_STYLES[quality]} />
@@ -57,19 +58,7 @@ function SignalBars({barCount, color}) {
   );
 }
 
-const useStyles = createStyleHook(({colors, radii, shadows, spacing, touchTargets}) => ({
-  pill: {
-    flexShrink: 1,
-    minHeight: touchTargets.small,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.pill,
-    backgroundColor: colors.ink,
-    ...shadows.floating,
-  },
-  text: {flexShrink: 1, fontVariant: ['tabular-nums']},
+const useStyles = createStyleHook(() => ({
   bars: {flexDirection: 'row', alignItems: 'flex-end', gap: 2},
   bar: {width: 4, borderRadius: 2},
 }));
