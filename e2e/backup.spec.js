@@ -1,12 +1,6 @@
 import {createTrackPoints} from '../dev/testing/trackPoints';
 import {expect, test} from './support/fixtures';
-import {
-  addTracks,
-  findTrackRow,
-  openSettings,
-  pressButton,
-  restoreFile,
-} from './support/trackFlows';
+import {addTracks, findTrackRow, openSettings, restoreFile} from './support/trackFlows';
 
 async function shareBackupOfTwoTracks(fixtures) {
   const {app, device} = fixtures;
@@ -16,7 +10,7 @@ async function shareBackupOfTwoTracks(fixtures) {
     {name: 'Joch', points: createTrackPoints()},
   ]);
   await openSettings(fixtures);
-  await pressButton(fixtures, 'tracks.backup.create.action');
+  await app.pressButton('tracks.backup.create.action');
   await expect.poll(async () => (await device.getEffects()).shares).toHaveLength(1);
   return (await device.getEffects()).shares[0].attachments[0];
 }
@@ -29,11 +23,11 @@ test('a backup brings back a deleted track with its photo, and no duplicate', as
   const fixtures = {app, device, page};
   const backup = await shareBackupOfTwoTracks(fixtures);
   expect(backup.name).toMatch(/^Kufe-backup-\d{4}-\d\d-\d\d\.zip$/);
-  await pressButton(fixtures, 'common.back');
+  await app.pressButton('common.back');
   await app.openTab('My Tracks');
   await findTrackRow(page, 'Alm').click();
-  await pressButton(fixtures, 'tracks.delete.action');
-  await pressButton(fixtures, 'common.delete');
+  await app.pressButton('tracks.delete.action');
+  await app.pressButton('common.delete');
   await expect(page.getByTestId('track-row').filter({visible: true})).toHaveCount(1);
 
   await openSettings(fixtures);

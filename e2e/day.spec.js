@@ -26,7 +26,6 @@ test('a day of sledding, from choosing a run to restoring a backup', async ({
   test.slow();
   const fixtures = {app, device, page};
   const flows = createRecordingFlows(fixtures);
-  const pressButton = key => flows.getButton(key).click();
   const trackRows = page.getByTestId('track-row').filter({visible: true});
   const run = chooseShortRun((await app.fetchCatalog()).runs);
 
@@ -37,9 +36,9 @@ test('a day of sledding, from choosing a run to restoring a backup', async ({
       position: null,
       time: '2027-01-09T10:00:00+01:00',
     });
-    await pressButton('common.ok');
+    await app.pressButton('common.ok');
     await app.openRun(run.name);
-    await pressButton('map.offline.save');
+    await app.pressButton('map.offline.save');
     await expect(page.getByRole('button', {name: /^Available offline/})).toBeVisible();
   });
 
@@ -47,10 +46,10 @@ test('a day of sledding, from choosing a run to restoring a backup', async ({
     await page.route(`${process.env.E2E_API_URL}/**`, route => route.abort());
     await app.relaunch({isConnected: false, position: null});
     await app.openRun(run.name);
-    await pressButton('runs.start');
+    await app.pressButton('runs.start');
     await expect.poll(() => queryMapFeatures(page, 'contour')).not.toHaveLength(0);
-    await pressButton('recording.record');
-    await expect(flows.getButton('recording.record')).toBeHidden();
+    await app.pressButton('recording.record');
+    await expect(app.getButton('recording.record')).toBeHidden();
     await flows.followLine([...run.geometry].reverse(), WALK_SPEED_MPS);
   });
 
@@ -58,15 +57,15 @@ test('a day of sledding, from choosing a run to restoring a backup', async ({
     await page.getByRole('button', {name: /^Open recording/}).click();
     for (const photoNumber of [1, 2]) {
       await flows.takePhoto(photoNumber);
-      await pressButton('recording.camera.done');
+      await app.pressButton('recording.camera.done');
     }
   });
 
   await test.step('get killed by the system, resume and ride down', async () => {
     await app.relaunch({position: null});
     await page.getByRole('button', {name: /^Open recording: Paused/}).click();
-    await pressButton('recording.resume');
-    await expect(flows.getButton('recording.pause')).toBeVisible();
+    await app.pressButton('recording.resume');
+    await expect(app.getButton('recording.pause')).toBeVisible();
     await flows.followLine(run.geometry);
     await flows.stopAndName(TRACK_NAME);
 
@@ -78,29 +77,29 @@ test('a day of sledding, from choosing a run to restoring a backup', async ({
   });
 
   await test.step('e-mail the track and import the attachment', async () => {
-    await page.getByRole('button', {name: 'Send by e-mail'}).click();
+    await app.pressButton('tracks.email.action');
     await expect.poll(async () => (await device.getEffects()).mails).toHaveLength(1);
     const [{attachments}] = (await device.getEffects()).mails;
     expect(attachments).toHaveLength(3);
-    await pressButton('common.back');
+    await app.pressButton('common.back');
 
     await importFile(fixtures, {name: attachments[0].name, content: attachments[0].bytes});
     await expect(page.getByText('Sat 9 Jan 2027 · Imported')).toBeVisible();
-    await pressButton('common.back');
+    await app.pressButton('common.back');
     await expect(findTrackRow(page, TRACK_NAME)).toHaveCount(2);
   });
 
   await test.step('back up, lose both tracks and restore them', async () => {
     await openSettings(fixtures);
-    await pressButton('tracks.backup.create.action');
+    await app.pressButton('tracks.backup.create.action');
     await expect.poll(async () => (await device.getEffects()).shares).toHaveLength(1);
     const [backup] = (await device.getEffects()).shares[0].attachments;
-    await pressButton('common.back');
+    await app.pressButton('common.back');
     await app.openTab('My Tracks');
     for (const remainingCount of [1, 0]) {
       await trackRows.first().click();
-      await pressButton('tracks.delete.action');
-      await pressButton('common.delete');
+      await app.pressButton('tracks.delete.action');
+      await app.pressButton('common.delete');
       await expect(page.getByRole('heading', {name: 'My Tracks'})).toBeVisible();
       await expect(trackRows).toHaveCount(remainingCount);
     }

@@ -10,10 +10,6 @@ const RUN_NAME = 'Firnauer Alm';
 const OVERLAY_LAYERS = ['route-line', 'route-markers', 'position-dot', 'position-cone'];
 const BASE_MAP_LAYERS = ['forest', 'contour', 'contour-label'];
 
-function pressButton(page, name) {
-  return page.getByRole('button', {name}).click();
-}
-
 async function expectRendered(page, layerIds) {
   for (const layerId of layerIds) {
     await expect.poll(() => queryMapFeatures(page, layerId), layerId).not.toHaveLength(0);
@@ -30,8 +26,8 @@ async function openOnRun(app, options) {
   return {lat, lon};
 }
 
-async function saveRun(page) {
-  await pressButton(page, 'Save offline');
+async function saveRun(app, page) {
+  await app.pressButton('map.offline.save');
   await expect(page.getByRole('button', {name: /^Available offline/})).toBeVisible();
 }
 
@@ -41,7 +37,7 @@ test('acceptance check 7: shows the route line, the user dot and the heading con
 }) => {
   await openOnRun(app);
 
-  await pressButton(page, 'Start run');
+  await app.pressButton('runs.start');
 
   await expectRendered(page, OVERLAY_LAYERS);
 });
@@ -49,7 +45,7 @@ test('acceptance check 7: shows the route line, the user dot and the heading con
 test('returns to the user after a pan and Center on me', async ({app, page}) => {
   const position = await openOnRun(app);
   const getLonOffset = async () => Math.abs((await getMapView(page)).lon - position.lon);
-  await pressButton(page, 'Start run');
+  await app.pressButton('runs.start');
   await expect.poll(getLonOffset).toBeLessThan(1e-5);
 
   await page.mouse.move(300, 300);
@@ -57,7 +53,7 @@ test('returns to the user after a pan and Center on me', async ({app, page}) => 
   await page.mouse.move(100, 300, {steps: 4});
   await expect.poll(getLonOffset).toBeGreaterThan(1e-3);
   await page.mouse.up();
-  await pressButton(page, 'Center on me');
+  await app.pressButton('map.centerOnMe');
 
   await expect.poll(getLonOffset).toBeLessThan(1e-5);
 });
@@ -65,7 +61,7 @@ test('returns to the user after a pan and Center on me', async ({app, page}) => 
 test('shows the daylight left on the navigation map', async ({app, page}) => {
   await openOnRun(app, {time: '2027-01-10T15:00:00+01:00'});
 
-  await pressButton(page, 'Start run');
+  await app.pressButton('runs.start');
 
   // Sunset is between 16:44 and 16:45, and the clock keeps running during the test.
   await expect(page.getByRole('group', {name: /^Daylight, h: 1:4[1-5]$/})).toBeVisible();
@@ -88,7 +84,7 @@ test('leads from a marker through its callout to Run detail', async ({app, page}
 test('zooms in on a pressed cluster', async ({app, page}) => {
   await app.open();
   await app.openTab('Map');
-  await pressButton(page, app.t('runs.showAll'));
+  await app.pressButton('runs.showAll');
   await expectRendered(page, ['run-cluster']);
   await waitForMapIdle(page);
   const [{point}] = await queryMapFeatures(page, 'run-cluster');
@@ -114,11 +110,11 @@ test.describe('without a connection', () => {
 
   test('draws a saved run on its map, with labels, on the first opening', async ({app, page}) => {
     await openOnRun(app);
-    await saveRun(page);
+    await saveRun(app, page);
     const blockedUrls = await relaunchOffline(app, page);
 
     await app.openRun(RUN_NAME);
-    await pressButton(page, 'Start run');
+    await app.pressButton('runs.start');
 
     await expectRendered(page, [...OVERLAY_LAYERS, ...BASE_MAP_LAYERS]);
     expect(await hasTerrainAtCenter(page)).toBe(true);
@@ -127,7 +123,7 @@ test.describe('without a connection', () => {
 
   test('shows the pictures of a saved run', async ({app, page}) => {
     await openOnRun(app);
-    await saveRun(page);
+    await saveRun(app, page);
     await relaunchOffline(app, page);
 
     await app.openRun(RUN_NAME);
@@ -142,7 +138,7 @@ test.describe('without a connection', () => {
     await relaunchOffline(app, page);
 
     await app.openRun(RUN_NAME);
-    await pressButton(page, 'Start run');
+    await app.pressButton('runs.start');
 
     await expectRendered(page, OVERLAY_LAYERS);
     expect(await queryMapFeatures(page, 'forest')).toEqual([]);
@@ -154,7 +150,7 @@ test.describe('without a connection', () => {
     await relaunchOffline(app, page);
 
     await app.openTab('Map');
-    await pressButton(page, app.t('runs.showAll'));
+    await app.pressButton('runs.showAll');
 
     await expectRendered(page, ['run-start', 'run-cluster']);
   });

@@ -18,13 +18,13 @@ test('acceptance check 8: records 1 km with a photo as "Test"', async ({app, dev
 
   await flows.followLine(createLine(0, 500));
   await flows.takePhoto();
-  await flows.getButton('recording.camera.done').click();
+  await app.pressButton('recording.camera.done');
   await flows.followLine(createLine(500, 1000));
   await flows.stopAndName('Test');
 
   await expect(page.getByRole('heading', {name: 'Test'})).toBeVisible();
   await expect(page.getByRole('button', {name: /^Photo \d/})).toHaveCount(1);
-  await flows.getButton('common.back').click();
+  await app.pressButton('common.back');
   await expect(page.getByRole('button', {name: /^Test/})).toContainText(/1\.0\s*km/);
 });
 
@@ -39,7 +39,7 @@ test('draws the track while it is recorded', async ({app, device, page}) => {
 test('zooms a photo by a double tap and pans it', async ({app, device, page}) => {
   const flows = await openWithRecording({app, device, page});
   await flows.takePhoto();
-  await flows.getButton('recording.camera.latest').click();
+  await app.pressButton('recording.camera.latest');
   const pager = page.getByTestId('pager');
   const photo = pager.getByLabel('Photo 1');
   const frame = await pager.boundingBox();
@@ -59,8 +59,8 @@ test('continues a track after the system has killed the app', async ({app, devic
 
   await app.relaunch({position: null});
   await page.getByRole('button', {name: /^Open recording: Paused/}).click();
-  await flows.getButton('recording.resume').click();
-  await expect(flows.getButton('recording.pause')).toBeVisible();
+  await app.pressButton('recording.resume');
+  await expect(app.getButton('recording.pause')).toBeVisible();
   await flows.followLine(createLine(900, 1200));
 
   await expect(page.getByRole('group', {name: /^Distance, km: 0\.(79|80)/})).toBeVisible();

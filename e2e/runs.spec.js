@@ -4,7 +4,6 @@ import {readRunRowLabels, readRunRowNames} from './support/runRows';
 const NEAR_DACHSGRABEN = {lat: 47.153, lon: 11.373, altM: 900};
 const EMPTY_CATALOG_MESSAGE = 'No runs loaded yet – connect to download the catalog';
 
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 const pollNames = page => expect.poll(() => readRunRowNames(page));
 
 test.describe('the whole list', () => {
@@ -15,7 +14,7 @@ test.describe('the whole list', () => {
     await app.open({isNoticeAcknowledged: false});
     const {runs} = await app.fetchCatalog();
 
-    await getButton(page, 'OK').click();
+    await app.pressButton('common.ok');
 
     await pollNames(page).toEqual(runs.map(run => run.name).sort(new Intl.Collator('en').compare));
   });
@@ -47,7 +46,7 @@ test('acceptance check 2: offers Retry for an empty catalog while offline', asyn
   await app.open({isConnected: false});
 
   await expect(page.getByText(EMPTY_CATALOG_MESSAGE)).toBeVisible();
-  await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(app.getButton('common.retry')).toBeVisible();
 });
 
 test('acceptance check 5: finds a place in lowercase without accents', async ({app, page}) => {
@@ -63,7 +62,7 @@ test('acceptance check 6: does not hand off directions offline', async ({app, de
   await app.openRun('Dachsgraben');
   await device.setConnected(false);
 
-  await getButton(page, 'Directions').click();
+  await app.pressButton('runs.directions');
 
   await expect(page.getByText('Directions need a network connection')).toBeVisible();
   expect((await device.getEffects()).openedUrls).toEqual([]);
@@ -76,7 +75,7 @@ test('loads on Retry after the server failed', async ({app, fixtureServer, page}
   await expect(page.getByText(EMPTY_CATALOG_MESSAGE)).toBeVisible();
   fixtureServer.setMode('ok');
 
-  await getButton(page, 'Retry').click();
+  await app.pressButton('common.retry');
 
   await expect(page.getByText('4 runs')).toBeVisible();
 });
@@ -84,10 +83,10 @@ test('loads on Retry after the server failed', async ({app, fixtureServer, page}
 test('combines filters with the search', async ({app, page}) => {
   await app.open();
   await page.getByRole('searchbox').fill('oberzirm');
-  await getButton(page, 'Filters').click();
+  await app.pressButton('runs.filters.title');
 
   await page.getByRole('checkbox', {name: 'Floodlit'}).click();
-  await getButton(page, 'Show 1 run').click();
+  await app.pressButton('runs.filters.showRuns', {count: 1});
 
   await pollNames(page).toEqual(['Zwergerlwiese']);
 });
@@ -95,13 +94,13 @@ test('combines filters with the search', async ({app, page}) => {
 test('finds a favorite again after a relaunch', async ({app, page}) => {
   await app.open();
   await app.openRun('Dachsgraben');
-  await getButton(page, 'Add to favorites').click();
-  await expect(getButton(page, 'Remove from favorites')).toBeVisible();
+  await app.pressButton('runs.addFavorite');
+  await expect(app.getButton('runs.removeFavorite')).toBeVisible();
 
   await app.relaunch();
-  await getButton(page, 'Filters').click();
+  await app.pressButton('runs.filters.title');
   await page.getByRole('checkbox', {name: 'Favorites'}).click();
-  await getButton(page, 'Show 1 run').click();
+  await app.pressButton('runs.filters.showRuns', {count: 1});
 
   await pollNames(page).toEqual(['Dachsgraben']);
 });

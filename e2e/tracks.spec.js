@@ -2,7 +2,7 @@ import {createPointsXml, createTrackDocument, formatGpx} from '../dev/testing/gp
 import {LIFT_LEG, RIDE_LEG, WALK_LEG, createTrackPoints} from '../dev/testing/trackPoints';
 import {expect, test} from './support/fixtures';
 import {queryMapFeatures} from './support/mapQueries';
-import {addTracks, findTrackRow, importFile, pressButton} from './support/trackFlows';
+import {addTracks, findTrackRow, importFile} from './support/trackFlows';
 
 const EMPTY_MESSAGE = 'No tracks yet – record one or import a GPX file.';
 
@@ -24,13 +24,13 @@ test('acceptance check 9: the e-mailed GPX imports with the same point count', a
   await addTracks({app, device, page}, [ALM]);
   await findTrackRow(page, 'Alm').click();
 
-  await page.getByRole('button', {name: 'Send by e-mail'}).click();
+  await app.pressButton('tracks.email.action');
 
   await expect.poll(async () => (await device.getEffects()).mails).toHaveLength(1);
   const {attachments} = (await device.getEffects()).mails[0];
   expect(attachments.map(file => file.name)).toEqual(['Alm.gpx', 'Alm-1.jpg', 'Alm-2.jpg']);
 
-  await pressButton({app, page}, 'common.back');
+  await app.pressButton('common.back');
   await importFile({app, device, page}, {name: 'Alm.gpx', content: attachments[0].bytes});
   await expect(page.getByText('Sat 9 Jan 2027 · Imported')).toBeVisible();
   const pointCounts = await page.evaluate(() =>
@@ -43,7 +43,7 @@ test('acceptance check 10: a renamed text file is refused', async ({app, device,
   await importFile({app, device, page}, {name: 'list.gpx', content: 'Milk, eggs, bread'});
 
   await expect(page.getByText('This file contains no readable track.')).toBeVisible();
-  await page.getByRole('button', {name: 'OK'}).click();
+  await app.pressButton('common.ok');
   await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
 });
 
@@ -56,7 +56,7 @@ test('acceptance check 11: a swipe and a confirmation delete a track and its pho
   expect(await device.listFiles()).toHaveLength(2);
 
   await app.swipe(findTrackRow(page, 'Alm'), {deltaX: -150});
-  await page.getByRole('button', {name: 'Delete', exact: true}).click();
+  await app.pressButton('common.delete');
 
   await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
   expect(await device.listFiles()).toEqual([]);
@@ -77,8 +77,8 @@ test('a day on the lift shows its descents and adds to the winter', async ({app,
   await expect(page.getByRole('heading', {name: 'Descent 2'})).toBeVisible();
   await expect.poll(async () => (await listLineColors()).size).toBe(2);
 
-  await pressButton({app, page}, 'common.back');
-  await pressButton({app, page}, 'common.back');
+  await app.pressButton('common.back');
+  await app.pressButton('common.back');
   await expect(page.getByRole('heading', {name: 'Winter 2026/27'})).toBeVisible();
   await expect(findFigure(page, 'Descents: 2')).toBeVisible();
   await expect(findFigure(page, 'Sledded, km: 2.0')).toBeVisible();
@@ -95,7 +95,7 @@ test('a long file from a messenger is imported and can be followed', async ({
 
   await device.openFileFromOtherApp({name: null, content});
   await expect(findFigure(page, 'Distance, km: 22.2')).toBeVisible();
-  await pressButton({app, page}, 'tracks.follow');
+  await app.pressButton('tracks.follow');
 
-  await expect(page.getByRole('button', {name: 'End', exact: true})).toBeVisible();
+  await expect(app.getButton('map.navigation.end')).toBeVisible();
 });

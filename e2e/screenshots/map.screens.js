@@ -16,14 +16,12 @@ async function openLongRun(app) {
   return {run, region};
 }
 
-function createSteps({app, page, capture}) {
-  return {
-    press: key => page.getByRole('button', {name: app.t(key)}).click(),
-    async captureMap(name, layerId) {
-      await expect.poll(() => queryMapFeatures(page, layerId)).not.toHaveLength(0);
-      await waitForMapIdle(page);
-      await capture(name);
-    },
+/** Returns a function that captures the map once the layer `layerId` is drawn. */
+function createMapCapture({page, capture}) {
+  return async (name, layerId) => {
+    await expect.poll(() => queryMapFeatures(page, layerId)).not.toHaveLength(0);
+    await waitForMapIdle(page);
+    await capture(name);
   };
 }
 
@@ -32,23 +30,23 @@ function toFixPosition({lat, lon, alt}, accuracyM = 8) {
 }
 
 test('map tab', async ({app, device, page, capture}) => {
-  const {press, captureMap} = createSteps({app, page, capture});
+  const captureMap = createMapCapture({page, capture});
   await app.open({time: TIME});
   await app.openTab(app.t('common.tabs.map'));
   await captureMap('map', 'run-start');
-  await press('runs.showAll');
+  await app.pressButton('runs.showAll');
   await captureMap('map-all', 'run-start');
 
-  await press('runs.filters.title');
+  await app.pressButton('runs.filters.title');
   await page.getByRole('checkbox', {name: app.t('runs.filters.isFavorite')}).click();
-  await page.getByRole('button', {name: app.t('common.close')}).click();
+  await app.pressButton('common.close');
   await waitForMapIdle(page);
   await capture('map-no-match');
-  await press('runs.filters.clear');
+  await app.pressButton('runs.filters.clear');
 
   await app.openTab(app.t('common.tabs.runs'));
   await openLongRun(app);
-  await press('runs.showOnMap');
+  await app.pressButton('runs.showOnMap');
   await captureMap('map-run', 'route-line');
 
   app.allowConsoleMessage(/^Unable to load glyph range/);
@@ -57,10 +55,10 @@ test('map tab', async ({app, device, page, capture}) => {
 });
 
 test('map style', async ({app, page, capture}) => {
-  const {press, captureMap} = createSteps({app, page, capture});
+  const captureMap = createMapCapture({page, capture});
   await app.open({time: TIME});
   const {run, region} = await openLongRun(app);
-  await press('runs.showOnMap');
+  await app.pressButton('runs.showOnMap');
   await expect.poll(() => queryMapFeatures(page, 'route-line')).not.toHaveLength(0);
   for (const zoom of STYLE_ZOOMS) {
     await setMapView(page, {...run.start, zoom});
@@ -75,10 +73,10 @@ test('map without a catalog', async ({app, page, capture}) => {
 });
 
 test('navigation before the run', async ({app, device, page, capture}) => {
-  const {press, captureMap} = createSteps({app, page, capture});
+  const captureMap = createMapCapture({page, capture});
   await app.open({time: TIME, position: null, promptAnswers: {location: 'blocked'}});
   const {run} = await openLongRun(app);
-  await press('runs.start');
+  await app.pressButton('runs.start');
   await captureMap('navigation-no-permission', 'route-line');
 
   await device.setForeground(false);
@@ -92,11 +90,11 @@ test('navigation before the run', async ({app, device, page, capture}) => {
 });
 
 test('navigation on the run', async ({app, device, page, capture}) => {
-  const {press, captureMap} = createSteps({app, page, capture});
+  const captureMap = createMapCapture({page, capture});
   await app.open({...GRANTED, position: null});
   const {run} = await openLongRun(app);
   const getPoint = fraction => run.geometry[Math.floor((run.geometry.length - 1) * fraction)];
-  await press('runs.start');
+  await app.pressButton('runs.start');
   await device.setPose({headingDeg: 320});
   await device.setPosition(toFixPosition(getPoint(0.9)));
   await captureMap('navigation-climbing', 'position-cone');
@@ -113,10 +111,8 @@ test('navigation on the run', async ({app, device, page, capture}) => {
   );
   const stretch = run.geometry.slice(westIndex - 20, westIndex + 1);
   await device.setPosition(toFixPosition(stretch[0]));
-  await press('recording.record');
-  await page
-    .getByRole('button', {name: app.t('recording.record'), exact: true})
-    .waitFor({state: 'hidden'});
+  await app.pressButton('recording.record');
+  await app.getButton('recording.record').waitFor({state: 'hidden'});
   await device.emitFixes(createRouteFixes(stretch, {startMs: (await device.getTimeMs()) + 1000}));
   await captureMap('navigation-recording', 'position-dot');
 
@@ -131,13 +127,13 @@ test('navigation on the run', async ({app, device, page, capture}) => {
 });
 
 test('navigation on a lift', async ({app, device, page, capture}) => {
-  const {press, captureMap} = createSteps({app, page, capture});
+  const captureMap = createMapCapture({page, capture});
   await app.open({...GRANTED, position: null});
   const {runs} = await app.fetchCatalog();
   const liftRuns = runs.filter(({ascentType}) => ascentType !== 'foot');
   const {name, geometry} = liftRuns.find(run => run.name === 'Serles') ?? liftRuns[0];
   await app.openRun(name);
-  await press('runs.start');
+  await app.pressButton('runs.start');
   const [top, bottom] = [geometry[0], geometry.at(-1)];
   const fixes = createRouteFixes([bottom, top], {startMs: (await device.getTimeMs()) + 1000});
   await device.emitFixes(fixes.slice(0, Math.round(fixes.length * 0.6)));
@@ -145,17 +141,16 @@ test('navigation on a lift', async ({app, device, page, capture}) => {
 });
 
 test('navigation without its run', async ({app, page, capture}) => {
-  const {press} = createSteps({app, page, capture});
   await app.open(GRANTED);
   await openLongRun(app);
-  await page.getByRole('button', {name: app.t('runs.start')}).waitFor();
+  await app.getButton('runs.start').waitFor();
   await page.evaluate(() => {
     const noRows = new Promise(resolve => {
       window.finishQuery = () => resolve([]);
     });
     window.simulator.runtime.services.database.executeQuery = () => noRows;
   });
-  await press('runs.start');
+  await app.pressButton('runs.start');
   await capture('navigation-loading');
 
   await page.evaluate(() => window.finishQuery());
@@ -164,7 +159,7 @@ test('navigation without its run', async ({app, page, capture}) => {
 });
 
 test('navigation along a track', async ({app, device, page, capture}) => {
-  const {press, captureMap} = createSteps({app, page, capture});
+  const captureMap = createMapCapture({page, capture});
   await app.open({...GRANTED, position: null});
   const {geometry} = (await app.fetchCatalog()).runs[0];
   const points = geometry.map(({lat, lon}) => ({
@@ -179,7 +174,7 @@ test('navigation along a track', async ({app, device, page, capture}) => {
     {app, device, page},
     {name: 'plan.gpx', content: await formatGpx({name, points})},
   );
-  await press('tracks.follow');
+  await app.pressButton('tracks.follow');
   await device.setPosition(toFixPosition(geometry[3], 30));
   await captureMap('navigation-track', 'position-dot');
 
@@ -188,26 +183,25 @@ test('navigation along a track', async ({app, device, page, capture}) => {
 });
 
 test('saving a run', async ({app, device, page, capture}) => {
-  const {press} = createSteps({app, page, capture});
   await app.open({time: TIME});
   const {run} = await openLongRun(app);
   await device.setState({serverMode: 'timeout'});
-  await press('map.offline.save');
+  await app.pressButton('map.offline.save');
   await capture('offline-saving');
 
-  await press('map.offline.cancelHint');
+  await page.getByRole('button', {name: app.t('map.offline.cancelHint')}).click();
   await device.setState({serverMode: 'error'});
-  await press('map.offline.save');
+  await app.pressButton('map.offline.save');
   await page.getByText(app.t('map.offline.failed')).waitFor();
   await capture('offline-failed');
 
   await device.setState({serverMode: 'ok'});
-  await press('map.offline.retry');
+  await page.getByRole('button', {name: app.t('map.offline.retry')}).click();
   await page.getByRole('button', {name: app.t('map.offline.available')}).waitFor();
   await capture('offline-saved');
 
   await app.relaunch();
-  await press('settings.title');
+  await app.pressButton('settings.title');
   await page.getByText(app.t('map.offline.sectionTitle')).scrollIntoViewIfNeeded();
   await capture('offline-settings');
 
@@ -221,8 +215,8 @@ test('saving a run', async ({app, device, page, capture}) => {
   }, run.id);
   await capture('offline-update-sheet');
 
-  await press('common.close');
-  await page.getByRole('button', {name: app.t('common.back'), exact: true}).click();
+  await app.pressButton('common.close');
+  await app.pressButton('common.back');
   await app.openRun(run.name);
   await page.getByRole('button', {name: app.t('map.offline.updateHint')}).scrollIntoViewIfNeeded();
   await capture('offline-update');

@@ -12,7 +12,7 @@ async function openApp(fixtures, state) {
   const wayUp = [...run.geometry].reverse();
 
   /** Walks up the run between two fractions of its length. */
-  async function climb(startFraction, endFraction) {
+  async function climbStretch(startFraction, endFraction) {
     const getIndex = fraction => Math.floor(fraction * wayUp.length);
     const line = wayUp.slice(getIndex(startFraction), getIndex(endFraction) + 1);
     await flows.followLine(line, 1.2);
@@ -35,7 +35,7 @@ async function openApp(fixtures, state) {
     await fixtures.capture(name);
   }
 
-  return {...flows, climb, captureMap};
+  return {...flows, climbStretch, captureMap};
 }
 
 test('recording', async ({app, device, page, capture}) => {
@@ -43,48 +43,48 @@ test('recording', async ({app, device, page, capture}) => {
   await flows.startRecording();
   await flows.captureMap('recording-searching');
 
-  await flows.getButton('common.close').click();
-  await flows.climb(0, 0.35);
+  await app.pressButton('common.close');
+  await flows.climbStretch(0, 0.35);
   await flows.takePhoto();
   await capture('camera');
-  await flows.getButton('recording.camera.latest').click();
-  await expect(flows.getButton('recording.photo.delete')).toBeVisible();
+  await app.pressButton('recording.camera.latest');
+  await expect(app.getButton('recording.photo.delete')).toBeVisible();
   await capture('photo');
-  await flows.getButton('recording.photo.delete').click();
+  await app.pressButton('recording.photo.delete');
   await capture('photo-delete');
-  await flows.getButton('common.cancel').click();
+  await app.pressButton('common.cancel');
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await flows.getButton('common.close').click();
-  await flows.getButton('recording.camera.done').click();
-  await flows.climb(0.35, 0.42);
+  await app.pressButton('common.close');
+  await app.pressButton('recording.camera.done');
+  await flows.climbStretch(0.35, 0.42);
   await flows.captureMap('recording');
 
-  await flows.getButton('recording.stop').click();
+  await app.pressButton('recording.stop');
   await page.getByRole('dialog').waitFor();
   await capture('recording-name');
-  await flows.getButton('recording.name.clear').click();
-  await flows.getButton('common.save').click();
+  await app.pressButton('recording.name.clear');
+  await app.pressButton('common.save');
   await capture('recording-name-missing');
-  await flows.getButton('recording.finish.continue').click();
+  await app.pressButton('recording.finish.continue');
 
-  await flows.getButton('recording.minimize').click();
+  await app.pressButton('recording.minimize');
   await capture('recording-bar');
 });
 
 test('recording faults', async ({app, device, page, capture}) => {
   const flows = await openApp({app, device, page, capture}, {permissions: RECORDING_PERMISSIONS});
   await flows.startRecording();
-  await flows.climb(0, 0.2);
+  await flows.climbStretch(0, 0.2);
   await flows.captureMap('recording-weak-signal', {accuracyM: 120});
 
   await app.relaunch();
   await page.getByRole('button', {name: app.t('recording.open')}).click();
   await flows.captureMap('recording-recovered', {accuracyM: 22});
 
-  await flows.getButton('recording.resume').click();
-  await expect(flows.getButton('recording.pause')).toBeVisible();
+  await app.pressButton('recording.resume');
+  await expect(app.getButton('recording.pause')).toBeVisible();
   await device.setState({isStorageFull: true});
-  await flows.climb(0.2, 0.22);
+  await flows.climbStretch(0.2, 0.22);
   await flows.captureMap('recording-storage-full', {accuracyM: 5});
 
   await device.setState({isStorageFull: false});
@@ -96,27 +96,27 @@ test('recording faults', async ({app, device, page, capture}) => {
 test('recording without permissions', async ({app, device, page, capture}) => {
   const flows = await openApp({app, device, page, capture}, {promptAnswers: {camera: 'blocked'}});
   await flows.pressRecordNew();
-  await flows.getButton('recording.background.decline').waitFor();
+  await app.getButton('recording.background.decline').waitFor();
   await capture('recording-background-permission');
 
-  await flows.getButton('recording.background.decline').click();
-  await flows.getButton('recording.stop').click();
-  await flows.getButton('recording.tooShort.discard').waitFor();
+  await app.pressButton('recording.background.decline');
+  await app.pressButton('recording.stop');
+  await app.getButton('recording.tooShort.discard').waitFor();
   await capture('recording-too-short');
 
-  await flows.getButton('recording.finish.continue').click();
-  await expect(flows.getButton('recording.pause')).toBeVisible();
-  await flows.climb(0, 0.1);
+  await app.pressButton('recording.finish.continue');
+  await expect(app.getButton('recording.pause')).toBeVisible();
+  await flows.climbStretch(0, 0.1);
   await flows.captureMap('recording-foreground-only');
 
-  await flows.getButton('recording.camera.open').click();
+  await app.pressButton('recording.camera.open');
   await page.getByText(app.t('recording.camera.deniedTitle')).waitFor();
   await capture('camera-denied');
 
   await device.setState({missingSensors: ['camera'], permissions: {camera: 'granted'}});
   await app.relaunch();
   await page.getByRole('button', {name: app.t('recording.open')}).click();
-  await flows.getButton('recording.camera.open').click();
+  await app.pressButton('recording.camera.open');
   await page.getByText(app.t('recording.camera.unavailableTitle')).waitFor();
   await capture('camera-unavailable');
 });

@@ -7,18 +7,17 @@ const TWO_DAYS_MS = 48 * 60 * 60 * 1000;
 const LONG_NAME = 'Naturrodelbahn Oberhochleitenalm – Untergschwendtnerhof Nord';
 const IN_FIRNAU = {permissions: {location: 'granted'}, position: {lat: 47.158, lon: 11.38}};
 
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
 const scrollToCenter = locator => locator.evaluate(node => node.scrollIntoView({block: 'center'}));
 
 test('first launch', async ({app, page, capture}) => {
   await app.open({isNoticeAcknowledged: false});
   await capture('notice');
 
-  await getButton(page, app.t('common.ok')).click();
+  await app.pressButton('common.ok');
   await expect(page.getByTestId('run-row').first()).toBeVisible();
   await capture('runs-without-location');
 
-  await getButton(page, app.t('runs.distanceHint.noPermission')).click();
+  await app.pressButton('runs.distanceHint.noPermission');
   await capture('runs-location-sheet');
 });
 
@@ -39,21 +38,21 @@ test('runs', async ({app, page, capture}) => {
   await expect(page.getByText(app.t('runs.noSearchMatch', {query: 'Davos'}))).toBeVisible();
   await capture('runs-no-match');
 
-  await getButton(page, app.t('runs.clearSearch')).click();
-  await getButton(page, app.t('runs.filters.title')).click();
+  await app.pressButton('runs.clearSearch');
+  await app.pressButton('runs.filters.title');
   await page.getByRole('checkbox', {name: app.t('common.difficulty.easy')}).click();
   await page.getByRole('checkbox', {name: app.t('runs.filters.isFloodlit')}).click();
   await capture('runs-filters');
 
   await page.getByRole('checkbox', {name: app.t('runs.filters.isFavorite')}).click();
-  await getButton(page, app.t('runs.filters.showRuns', {count: 0})).click();
+  await app.pressButton('runs.filters.showRuns', {count: 0});
   await capture('runs-no-filter-match');
 });
 
 test('run detail', async ({app, page, capture}) => {
   await app.open({time: MORNING});
   await app.openRun('Firnauer Alm');
-  await getButton(page, app.t('runs.addFavorite')).click();
+  await app.pressButton('runs.addFavorite');
   await capture('run-detail');
 
   await scrollToCenter(page.getByText(app.t('runs.sunlight.title')));
@@ -70,14 +69,14 @@ test('run detail offline in the evening', async ({app, device, page, capture}) =
   await device.setConnected(false);
   await app.openRun('Weißlahn');
 
-  await getButton(page, app.t('runs.directions')).click();
+  await app.pressButton('runs.directions');
   await capture('run-detail-offline');
 });
 
 test('settings', async ({app, page, capture}) => {
   await app.open();
   await expect(page.getByTestId('run-row').first()).toBeVisible();
-  await getButton(page, app.t('settings.title')).click();
+  await app.pressButton('settings.title');
   await capture('settings');
 
   await scrollToCenter(page.getByText(app.t('settings.privacy')));

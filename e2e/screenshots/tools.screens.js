@@ -35,7 +35,7 @@ test('altimeter', async ({app, page, device, capture}) => {
   await openTool({app, page}, 'altimeter');
   await captureState('altimeter-no-permission', 'common.location.title');
 
-  await page.getByRole('button', {name: app.t('common.location.allow')}).click();
+  await app.pressButton('common.location.allow');
   await captureState('altimeter-waiting', 'tools.fix.waiting.title');
 
   await device.setPosition({...POSITION, altM: null});
@@ -65,11 +65,11 @@ test('compass', async ({app, page, device, capture}) => {
   const captureState = createStateCapture({app, page, capture});
   await app.open({position: POSITION, pose: {headingDeg: 247}});
   await app.openRun('Dachsgraben');
-  await page.getByRole('button', {name: app.t('common.back')}).click();
+  await app.pressButton('common.back');
   await openTool({app, page}, 'compass');
   await captureState('compass-magnetic', 'tools.compass.needsPosition');
 
-  await page.getByRole('button', {name: app.t('common.location.allow')}).click();
+  await app.pressButton('common.location.allow');
   await captureState('compass', 'tools.compass.trueNorth');
 
   await device.setState({compass: {calibrationLevel: 'low', headingAccuracyDeg: 45}});
@@ -94,10 +94,10 @@ test('slope meter', async ({app, page, device, capture}) => {
 
   await device.setPose({pitchDeg: 2});
   await expect(page.getByText('2°', {exact: true})).toBeVisible();
-  await page.getByRole('button', {name: app.t('tools.slopeMeter.setZero')}).click();
+  await app.pressButton('tools.slopeMeter.setZero');
   await device.setPose({pitchDeg: 14});
   await expect(page.getByText('12°', {exact: true})).toBeVisible();
-  await page.getByRole('button', {name: app.t('tools.slopeMeter.hold')}).click();
+  await app.pressButton('tools.slopeMeter.hold');
   await captureState('slope-meter-held', 'tools.slopeMeter.held');
 
   await app.relaunch();
@@ -118,7 +118,7 @@ test('peak finder', async ({app, page, device, capture}) => {
   await openTool({app, page}, 'peakFinder');
   await captureState('peak-finder-no-permission', 'common.location.title');
 
-  await page.getByRole('button', {name: app.t('common.location.allow')}).click();
+  await app.pressButton('common.location.allow');
   await captureState('peak-finder', 'tools.peakFinder.hints.drag');
 
   await device.setPose({rollDeg: 12});
@@ -152,7 +152,7 @@ test('emergency', async ({app, page, device, capture}) => {
   await openTool({app, page}, 'emergency');
   await captureState('emergency-no-permission', 'common.location.title');
 
-  await page.getByRole('button', {name: app.t('common.location.allow')}).click();
+  await app.pressButton('common.location.allow');
   await captureState('emergency', 'tools.emergency.nearestRun');
 
   await device.setPosition(null);

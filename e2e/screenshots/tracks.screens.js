@@ -7,7 +7,6 @@ import {
   findTrackRow,
   importFile,
   openSettings,
-  pressButton,
   restoreFile,
 } from '../support/trackFlows';
 
@@ -103,26 +102,26 @@ test('empty list and import', async ({app, device, page, capture}) => {
   await app.openTab(app.t('common.tabs.tracks'));
   await capture('tracks-empty');
 
-  await pressButton(fixtures, 'tracks.add.title');
+  await app.pressButton('tracks.add.title');
   await capture('tracks-add');
-  await pressButton(fixtures, 'common.close');
+  await app.pressButton('common.close');
 
   await importFile(fixtures, {name: 'list.gpx', content: 'Milk, eggs, bread'});
   await page.getByText(app.t('tracks.import.failures.noTrack')).waitFor();
   await capture('tracks-import-refused');
-  await pressButton(fixtures, 'common.ok');
+  await app.pressButton('common.ok');
 
   const pointsXml = '<trkpt lat="47.16" lon="11.38"/><trkpt lat="" lon=""/>';
   const file = {name: 'hut.gpx', content: createTrackDocument({nameXml: 'Hut', pointsXml})};
   await importFile(fixtures, file);
   await waitForMapIdle(page);
   await capture('track-detail-single-point');
-  await pressButton(fixtures, 'common.back');
+  await app.pressButton('common.back');
 
   await importFile(fixtures, file);
   await page.getByText(app.t('tracks.import.duplicateTitle')).waitFor();
   await capture('tracks-import-duplicate');
-  await pressButton(fixtures, 'common.close');
+  await app.pressButton('common.close');
 
   // The first database write of the import never returns, so its progress stays on the screen.
   await page.evaluate(() => {
@@ -141,7 +140,7 @@ test('list', async ({app, device, page, capture}) => {
   await app.swipe(findTrackRow(page, FAMILY_DAY), {deltaX: -120});
   await page.getByText(app.t('tracks.delete.title')).waitFor();
   await capture('tracks-delete');
-  await pressButton({app, page}, 'common.cancel');
+  await app.pressButton('common.cancel');
 
   await scrollToTop(findTrackRow(page, ROUTE));
   await scrollToTop(findTrackRow(page, 'Seeblick'));
@@ -153,7 +152,7 @@ test('list', async ({app, device, page, capture}) => {
       Promise.reject(new Error('I/O'));
   });
   await app.swipe(findTrackRow(page, 'Seeblick'), {deltaX: -120});
-  await pressButton({app, page}, 'common.delete');
+  await app.pressButton('common.delete');
   await page.getByText(app.t('tracks.loadFailed')).waitFor();
   await capture('tracks-load-failed');
 });
@@ -171,14 +170,14 @@ test('detail', async ({app, device, page, capture}) => {
   await scrollToTop(findHeading('tracks.photos.title'), 90);
   await capture('track-detail-facts');
 
-  await pressButton(fixtures, 'tracks.rename.action');
+  await app.pressButton('tracks.rename.action');
   await capture('track-rename');
-  await pressButton(fixtures, 'common.close');
+  await app.pressButton('common.close');
 
-  await pressButton(fixtures, 'tracks.email.action');
+  await app.pressButton('tracks.email.action');
   await page.getByText(app.t('tracks.email.noAccount.title'), {exact: true}).waitFor();
   await capture('track-email-no-account');
-  await pressButton(fixtures, 'common.cancel');
+  await app.pressButton('common.cancel');
 
   await page.getByRole('button', {name: app.t('tracks.descents.numbered', {number: 2})}).click();
   await waitForMapIdle(page);
@@ -190,7 +189,7 @@ test('detail with a long name or unknown figures', async ({app, device, page, ca
   await findTrackRow(page, LONG_NAME).click();
   await waitForMapIdle(page);
   await capture('track-detail-long-name');
-  await pressButton({app, page}, 'common.back');
+  await app.pressButton('common.back');
 
   await findTrackRow(page, ROUTE).click();
   await waitForMapIdle(page);
@@ -207,7 +206,7 @@ test('photos too large for an e-mail', async ({app, device, page, capture}) => {
     window.simulator.runtime.services.files.getSize = async () => 15_000_000;
   });
 
-  await pressButton({app, page}, 'tracks.email.action');
+  await app.pressButton('tracks.email.action');
   await page.getByText(app.t('tracks.email.photosTooLarge.title')).waitFor();
   await capture('track-email-photos-too-large');
 });
@@ -241,18 +240,18 @@ test('backup', async ({app, device, page, capture}) => {
   await openSettings(fixtures);
   await capture('settings-backup');
 
-  await pressButton(fixtures, 'tracks.backup.create.action');
+  await app.pressButton('tracks.backup.create.action');
   await page.waitForFunction(() => window.simulator.device.getEffects().shares.length > 0);
   const {shares} = await device.getEffects();
   await restoreFile(fixtures, shares[0].attachments[0].bytes);
   await page.getByText(app.t('tracks.backup.restore.doneTitle')).waitFor();
   await capture('backup-restored');
-  await pressButton(fixtures, 'common.ok');
+  await app.pressButton('common.ok');
 
   await restoreFile(fixtures, Buffer.from('Milk, eggs, bread'));
   await page.getByText(app.t('tracks.backup.restore.failureTitle')).waitFor();
   await capture('backup-refused');
-  await pressButton(fixtures, 'common.ok');
+  await app.pressButton('common.ok');
 
   // Each copy takes long enough to report progress, and the archive is never finished.
   await page.evaluate(() => {
@@ -260,7 +259,7 @@ test('backup', async ({app, device, page, capture}) => {
     files.copyFile = () => new Promise(resolve => setTimeout(resolve, 50));
     archive.createZip = () => new Promise(() => {});
   });
-  await pressButton(fixtures, 'tracks.backup.create.action');
+  await app.pressButton('tracks.backup.create.action');
   await page.getByRole('progressbar').waitFor();
   await capture('backup-progress');
 });

@@ -46,6 +46,15 @@ export function createAppDriver({page, locale, textScale, fixtureServer, console
     await launchApp({state: JSON.stringify(stateChanges)});
   }
 
+  /** Locates the visible button whose whole name is the message `key`, filled with `values`. */
+  function getButton(key, values) {
+    return page.getByRole('button', {name: t(key, values), exact: true}).filter({visible: true});
+  }
+
+  function pressButton(key, values) {
+    return getButton(key, values).click();
+  }
+
   /** Opens a tab by its label in the current language. */
   function openTab(label) {
     return page.getByRole('tab', {name: label, exact: true}).click();
@@ -69,6 +78,8 @@ export function createAppDriver({page, locale, textScale, fixtureServer, console
   return {
     open,
     relaunch,
+    getButton,
+    pressButton,
     openTab,
     openRun,
     fetchCatalog,

@@ -5,19 +5,16 @@ export const RECORDING_PERMISSIONS = {location: 'granted', backgroundLocation: '
 
 /** Returns the steps of a recording, in the language of `app`. */
 export function createRecordingFlows({app, device, page}) {
-  const getButton = key =>
-    page.getByRole('button', {name: app.t(key), exact: true}).filter({visible: true});
-
   async function pressRecordNew() {
     await app.openTab(app.t('common.tabs.tracks'));
-    await getButton('tracks.add.title').click();
-    await getButton('tracks.add.record').click();
+    await app.pressButton('tracks.add.title');
+    await app.pressButton('tracks.add.record');
   }
 
   /** Needs `RECORDING_PERMISSIONS`. */
   async function startRecording() {
     await pressRecordNew();
-    await expect(getButton('recording.pause')).toBeVisible();
+    await expect(app.getButton('recording.pause')).toBeVisible();
   }
 
   /** Moves the device along `line`, a list of `{lat, lon, alt}`, and its clock forward. */
@@ -28,16 +25,16 @@ export function createRecordingFlows({app, device, page}) {
 
   /** Leaves the camera open. `number` is the photo's expected number in the track. */
   async function takePhoto(number = 1) {
-    await getButton('recording.camera.open').click();
-    await getButton('recording.camera.shutter').click();
+    await app.pressButton('recording.camera.open');
+    await app.pressButton('recording.camera.shutter');
     await expect(page.getByText(app.t('recording.camera.saved', {number}))).toBeVisible();
   }
 
   async function stopAndName(name) {
-    await getButton('recording.stop').click();
+    await app.pressButton('recording.stop');
     await page.getByRole('textbox', {name: app.t('recording.name.label')}).fill(name);
-    await getButton('common.save').click();
+    await app.pressButton('common.save');
   }
 
-  return {getButton, pressRecordNew, startRecording, followLine, takePhoto, stopAndName};
+  return {pressRecordNew, startRecording, followLine, takePhoto, stopAndName};
 }

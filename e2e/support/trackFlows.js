@@ -8,28 +8,23 @@ export function findTrackRow(page, name) {
   return page.getByTestId('track-row').filter({has: page.getByText(name, {exact: true})});
 }
 
-/** Presses the visible button whose name is the message `key`. */
-export function pressButton({app, page}, key) {
-  return page.getByRole('button', {name: app.t(key), exact: true}).click();
-}
-
 /** Imports `file` through the button on My Tracks. */
-export async function importFile({app, device, page}, file) {
+export async function importFile({app, device}, file) {
   await app.openTab(app.t('common.tabs.tracks'));
   await device.setNextPickedFile(file);
-  await pressButton({app, page}, 'tracks.add.title');
-  await pressButton({app, page}, 'tracks.import.action');
+  await app.pressButton('tracks.add.title');
+  await app.pressButton('tracks.import.action');
 }
 
-export async function openSettings({app, page}) {
+export async function openSettings({app}) {
   await app.openTab(app.t('common.tabs.runs'));
-  await pressButton({app, page}, 'settings.title');
+  await app.pressButton('settings.title');
 }
 
 /** Starts a restore from Settings, which must be open. */
-export async function restoreFile({app, device, page}, content) {
+export async function restoreFile({app, device}, content) {
   await device.setNextPickedFile({name: 'backup.zip', content: new Uint8Array(content)});
-  await pressButton({app, page}, 'tracks.backup.restore.action');
+  await app.pressButton('tracks.backup.restore.action');
 }
 
 async function describeTrack({name, points, source = 'recorded', photos = []}, directory) {
@@ -74,7 +69,7 @@ export async function addTracks(fixtures, tracks) {
   await openSettings(fixtures);
   await restoreFile(fixtures, zipSync({...files, 'manifest.json': strToU8(manifest)}));
   await page.getByText(app.t('tracks.backup.restore.doneTitle')).waitFor();
-  await pressButton(fixtures, 'common.ok');
-  await pressButton(fixtures, 'common.back');
+  await app.pressButton('common.ok');
+  await app.pressButton('common.back');
   await app.openTab(app.t('common.tabs.tracks'));
 }
