@@ -2,7 +2,7 @@ const NEVER_SETTLED = new Promise(() => {});
 
 /**
  * Models one run of the app, from launch until the system kills it. After `kill` no listener is
- * called and no call settles, so the code of the dead process stops where it was.
+ * called and no call settles, so the code of the killed process stops where it was.
  *
  * @param {{onListenersChange: () => void}} options
  */

@@ -6,7 +6,7 @@ import {offsetPosition} from './simulateOuting';
 
 const RIDE_SPEED_MPS = 10;
 
-/** Renders the app with steps for recording. The device has no position until `ride`. */
+/** Renders the app with steps for recording. The device has no position until `rideNorth`. */
 export async function renderRecorderApp(options) {
   const app = await renderApp({permissions: RECORDING_PERMISSIONS, position: null, ...options});
   const press = async (name, role = 'button') =>
@@ -15,7 +15,7 @@ export async function renderRecorderApp(options) {
   let lastFixMs = 0;
 
   /** Rides `distanceM` further to the north. */
-  async function ride(distanceM) {
+  async function rideNorth(distanceM) {
     const line = [northM, northM + distanceM].map(offsetM => ({
       ...offsetPosition({northM: offsetM}),
       alt: 1200 - offsetM / 10,
@@ -34,7 +34,7 @@ export async function renderRecorderApp(options) {
     await press('Record new');
   }
 
-  return {...app, press, ride, pressRecordNew};
+  return {...app, press, rideNorth, pressRecordNew};
 }
 
 /** Renders the app on the Recording screen of a new track. */

@@ -106,7 +106,7 @@ export function selectTilesetVersion(state, {runId, position}) {
 
 export function initializeOffline() {
   return async (dispatch, getState, services) => {
-    // Leftovers only take space, so a failure must not stop the launch. The next one retries.
+    // Orphaned files only use storage, so a failure must not stop the launch. The next one retries.
     await reconcileSavedRuns(services).catch(() => {});
     const savedRuns = await listSavedRuns(services.database);
     const interruptedRunIds = await listPendingRunIds(services.database);

@@ -23,7 +23,7 @@ const ONE_RUN_STORED = {packCount: 1, pictureCount: 3};
 // The pending row, the directory, three pictures and the saved run's row.
 const WRITE_COUNT = 6;
 
-async function launch(device) {
+async function launchStore(device) {
   const services = device.launch();
   const store = createStore(services);
   await migrateDatabase(services.database);
@@ -50,7 +50,7 @@ async function storeCatalog({services, dispatch}, tilesetVersion, runs = createC
 }
 
 async function installApp() {
-  const app = await launch(createTestServices().device);
+  const app = await launchStore(createTestServices().device);
   await storeCatalog(app, 'tileset-1');
   return app;
 }
@@ -70,7 +70,7 @@ describe('saving', () => {
     const {device, dispatch} = await installApp();
     await dispatch(saveRun(RUN_ID));
 
-    const {services, select} = await launch(device);
+    const {services, select} = await launchStore(device);
 
     const path = select(selectSavedImagePaths)['/images/zirbenweg-valley.jpg'];
     expect(await services.files.exists(`${services.files.documentsDirectory}/${path}`)).toBe(true);
@@ -138,14 +138,14 @@ describe('saving', () => {
     dispatch(cancelDownload(RUN_ID));
 
     expect(await outcome).toBe('cancelled');
-    expect((await launch(device)).select(selectDownload, RUN_ID)).toBeNull();
+    expect((await launchStore(device)).select(selectDownload, RUN_ID)).toBeNull();
   });
 });
 
 describe('a killed process', () => {
   async function saveUntilKilled({device, dispatch}, writeCount) {
     await Promise.race([device.killAfterWrites(writeCount), dispatch(saveRun(RUN_ID))]);
-    return launch(device);
+    return launchStore(device);
   }
 
   it.each([1, 2, 3, 4, 5])('leaves only a retry after write %i', async writeCount => {
@@ -232,5 +232,5 @@ it('stops calling a run saved when its pack is gone', async () => {
   const [packId] = await services.offlineMaps.listPackIds();
   await services.offlineMaps.deletePack(packId);
 
-  expect((await launch(device)).select(selectSavedRunIds)).toEqual([]);
+  expect((await launchStore(device)).select(selectSavedRunIds)).toEqual([]);
 });

@@ -13,7 +13,7 @@ export function useRoutePlayback(device, timeFactor) {
   const [index, setIndex] = useState(0);
   const progressRef = useRef({elapsedS: 0, lastTimestampMs: 0});
 
-  function standAt(fix) {
+  function holdPosition(fix) {
     setIsPlaying(false);
     device.setPosition({...fix, speedMps: 0});
   }
@@ -33,7 +33,7 @@ export function useRoutePlayback(device, timeFactor) {
     device.emitFixes(fixes);
     setIndex(previousIndex + fixes.length);
     if (previousIndex + fixes.length === route.length - 1) {
-      standAt(route.at(-1));
+      holdPosition(route.at(-1));
     }
   });
 
@@ -52,7 +52,7 @@ export function useRoutePlayback(device, timeFactor) {
 
   function start(fixes) {
     progressRef.current.elapsedS = 0;
-    standAt(fixes[0]);
+    holdPosition(fixes[0]);
     setRoute(fixes);
     setIndex(0);
     resume();
@@ -65,6 +65,6 @@ export function useRoutePlayback(device, timeFactor) {
     isUnderway: route !== null && fraction < 1,
     start,
     resume,
-    pause: () => standAt(route[index]),
+    pause: () => holdPosition(route[index]),
   };
 }

@@ -174,9 +174,9 @@ describe('segments', () => {
 
 describe('refusals', () => {
   const longDocument = createTrackDocument({pointsXml: createPointsXml(3000)});
-  const nest = depth => '<a>'.repeat(depth) + '</a>'.repeat(depth);
+  const createNestedXml = depth => '<a>'.repeat(depth) + '</a>'.repeat(depth);
   const nestInPoint = depth =>
-    createTrackDocument({pointsXml: createPointsXml(1, {content: nest(depth)})});
+    createTrackDocument({pointsXml: createPointsXml(1, {content: createNestedXml(depth)})});
 
   it.each([
     ['an empty file', ''],
@@ -192,7 +192,10 @@ describe('refusals', () => {
     ['an entity declaration', longDocument.replace('<gpx', '<!DOCTYPE gpx [<!ENTITY a "b">]>$&')],
     ['1,000 nested elements in a point', nestInPoint(1000)],
     ['30,000 nested elements in a point', nestInPoint(30_000)],
-    ['1,000 nested elements in a segment', createTrackDocument({pointsXml: POINT + nest(1000)})],
+    [
+      '1,000 nested elements in a segment',
+      createTrackDocument({pointsXml: POINT + createNestedXml(1000)}),
+    ],
   ])('refuses %s', async (_, content) => {
     await expect(readGpxContent(content)).rejects.toMatchObject({reason: 'noTrack'});
   });

@@ -25,7 +25,7 @@ function listNames(labels) {
   return labels.map(label => label.sighting.peak.name);
 }
 
-function doOverlap(first, second) {
+function doLabelsOverlap(first, second) {
   return (
     first.left < second.left + second.label.widthPx &&
     second.left < first.left + first.label.widthPx &&
@@ -142,7 +142,7 @@ describe('projectPeakLabels', () => {
       const frame = projectPeakLabels(labels, pose, VIEWPORT);
       expect(frame.length).toBeGreaterThan(0);
       const overlappingLabels = frame.filter(first =>
-        frame.some(second => first !== second && doOverlap(first, second)),
+        frame.some(second => first !== second && doLabelsOverlap(first, second)),
       );
       expect(overlappingLabels).toEqual([]);
     });

@@ -16,7 +16,7 @@ export function CameraScreen({navigation}) {
   const {isGranted, request, openSettings} = usePermission('camera');
   const [hasAsked, setHasAsked] = useState(isGranted);
   const [isUnavailable, setIsUnavailable] = useState(false);
-  const close = () => navigation.goBack();
+  const closeCamera = () => navigation.goBack();
 
   useEffect(() => {
     if (!hasAsked) {
@@ -27,7 +27,11 @@ export function CameraScreen({navigation}) {
   if (isGranted && !isUnavailable) {
     return (
       <DarkPage>
-        <Viewfinder trackId={trackId} onUnavailable={() => setIsUnavailable(true)} onDone={close} />
+        <Viewfinder
+          trackId={trackId}
+          onUnavailable={() => setIsUnavailable(true)}
+          onDone={closeCamera}
+        />
       </DarkPage>
     );
   }
@@ -52,7 +56,7 @@ export function CameraScreen({navigation}) {
               variant="secondary"
               size="glove"
               style={styles.button}
-              onPress={close}
+              onPress={closeCamera}
             />
           </EmptyState>
         </ScrollView>

@@ -13,7 +13,7 @@ export function EmptyMap() {
   const paddingBottom = useBottomTabBarHeight();
   const isRefreshing = useSelector(selectIsCatalogRefreshing);
 
-  const retry = () =>
+  const retryDownload = () =>
     dispatch(refreshCatalog()).then(
       isLoaded => isLoaded || showToast(t('runs.catalogUnreachable'), 'error'),
     );
@@ -26,7 +26,7 @@ export function EmptyMap() {
       actionLabel={t('common.retry')}
       isBusy={isRefreshing}
       style={{paddingBottom}}
-      onAction={retry}
+      onAction={retryDownload}
     />
   );
 }

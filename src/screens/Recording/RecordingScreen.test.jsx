@@ -13,17 +13,17 @@ const countTracks = async ({database}) =>
 
 describe('while recording', () => {
   it('shows the distance and the altitude', async () => {
-    const {ride} = await renderRecording();
+    const {rideNorth} = await renderRecording();
 
-    await ride(800);
+    await rideNorth(800);
 
     expect(screen.getByLabelText('Distance, km: 0.80')).toBeOnTheScreen();
     expect(screen.getByLabelText('Altitude, m: 1,120')).toBeOnTheScreen();
   });
 
   it('stops the clock on Pause', async () => {
-    const {press, ride} = await renderRecording();
-    await ride(750);
+    const {press, rideNorth} = await renderRecording();
+    await rideNorth(750);
 
     await press('Pause');
 
@@ -32,14 +32,14 @@ describe('while recording', () => {
   });
 
   it('draws no line across a pause', async () => {
-    const {press, ride} = await renderRecording();
-    await ride(100);
+    const {press, rideNorth} = await renderRecording();
+    await rideNorth(100);
     await press('Pause');
-    await ride(2000);
+    await rideNorth(2000);
     await press('Resume');
     await findButton('Pause');
 
-    await ride(100);
+    await rideNorth(100);
 
     const lines = getMapFeatures(/^live-track-\d+-line$/).flatMap(({geometry}) =>
       geometry.type === 'LineString' ? [geometry.coordinates] : geometry.coordinates,
@@ -58,10 +58,10 @@ describe('while recording', () => {
   });
 
   it('says that the storage is full', async () => {
-    const {device, ride} = await renderRecording();
+    const {device, rideNorth} = await renderRecording();
     await device.setState({isStorageFull: true});
 
-    await ride(100);
+    await rideNorth(100);
 
     expect(screen.getByText(/Storage is full\. Free up/)).toBeOnTheScreen();
   });
@@ -77,8 +77,8 @@ describe('while recording', () => {
   });
 
   it('reopens as paused after a kill', async () => {
-    const {press, ride, relaunch} = await renderRecording();
-    await ride(500);
+    const {press, rideNorth, relaunch} = await renderRecording();
+    await rideNorth(500);
 
     await relaunch();
     await press(/^Open recording: Paused, 0:00:50 · 0.5 km/);
@@ -175,7 +175,7 @@ describe('permissions', () => {
 describe('Stop', () => {
   async function stopAfterRide() {
     const app = await renderRecording();
-    await app.ride(500);
+    await app.rideNorth(500);
     await app.press('Stop');
     await findButton('Save');
     return app;
@@ -199,11 +199,11 @@ describe('Stop', () => {
   });
 
   it('is taken back by Continue recording', async () => {
-    const {press, ride} = await stopAfterRide();
+    const {press, rideNorth} = await stopAfterRide();
 
     await press('Continue recording');
     await findButton('Pause');
-    await ride(300);
+    await rideNorth(300);
 
     expect(screen.getByLabelText(/^Distance, km: 0\.(79|80)$/)).toBeOnTheScreen();
   });

@@ -2,14 +2,14 @@ import {screen, within} from '@testing-library/react-native';
 import {renderRecording} from '../../../dev/testing/renderRecording';
 
 it('acceptance check 8: records 1 km with a photo as "Test"', async () => {
-  const {press, ride, user} = await renderRecording();
+  const {press, rideNorth, user} = await renderRecording();
 
-  await ride(500);
+  await rideNorth(500);
   await press('Camera');
   await press('Take photo');
   await screen.findByText('Photo 1 saved to your track');
   await press('Done');
-  await ride(500);
+  await rideNorth(500);
   await press('Stop');
   await press('Clear name');
   await user.type(screen.getByLabelText('Track name'), 'Test');
