@@ -8,6 +8,9 @@ import Toast from 'react-native-toast-message';
 import {createStyleHook, useTheme} from '../theme';
 import {AppText} from './AppText';
 
+// A toast lies below the row of header buttons, so that Back and End stay within reach.
+const HEADER_HEIGHT = 80;
+
 const TOAST_RENDERERS = {
   info: props => <ToastMessage icon={Info} {...props} />,
   success: props => <ToastMessage icon={CircleCheck} {...props} />,
@@ -17,7 +20,7 @@ const TOAST_RENDERERS = {
 /** Draws the messages of `showToast`. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_RENDERERS} topOffset={insets.top + 8} />;
+  return <Toast config={TOAST_RENDERERS} topOffset={insets.top + HEADER_HEIGHT} />;
 }
 
 function ToastMessage({icon: Icon, text1: message, isVisible}) {
@@ -43,7 +46,7 @@ function ToastMessage({icon: Icon, text1: message, isVisible}) {
   );
 }
 
-const useStyles = createStyleHook(({colors, isDark, radii, shadows, spacing}) => ({
+const useStyles = createStyleHook(({colors, radii, shadows, spacing}) => ({
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',
@@ -52,7 +55,9 @@ const useStyles = createStyleHook(({colors, isDark, radii, shadows, spacing}) =>
     marginHorizontal: spacing.page,
     padding: spacing.lg,
     borderRadius: radii.card,
-    backgroundColor: isDark ? colors.border : colors.ink,
+    borderWidth: 1,
+    borderColor: colors.textSecondary,
+    backgroundColor: colors.ink,
     ...shadows.floating,
   },
   message: {flex: 1},
