@@ -1,3 +1,4 @@
+import {clamp} from '../../domain/clamp';
 import {computeTickStep, listTicks, thinProfile} from '../../domain/geo/profile';
 
 const MAX_DRAWN_POINT_COUNT = 400;
@@ -43,6 +44,6 @@ export function computeProfileLayout({points, width, height, hasAxes}) {
     distanceTicksM: listTicks(0, lengthM, Math.max(100, computeTickStep(lengthM, 6))),
     getX,
     getY,
-    getDistanceM: x => Math.min(1, Math.max(0, (x - plot.left) / plotWidth)) * lengthM,
+    getDistanceM: x => clamp((x - plot.left) / plotWidth, 0, 1) * lengthM,
   };
 }
